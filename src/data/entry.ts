@@ -1,0 +1,21 @@
+import type { Entry, EventEntry, Instant, Topic } from "./types";
+
+/** Readings have no kind. This stands beside the kinds wherever entries are named or filtered. */
+export const BLOOD_PRESSURE: Topic = {
+  id: "blood-pressure",
+  name: "Blood pressure",
+  color: "#D9544D",
+};
+
+/** The instant that an entry is listed under. */
+export function timeOf(entry: Entry): Instant {
+  return entry.type === "event" ? entry.startAt : entry.measuredAt;
+}
+
+export function topicIdOf(entry: Entry): string {
+  return entry.type === "event" ? entry.kindId : BLOOD_PRESSURE.id;
+}
+
+export function isRunning(entry: Entry): entry is EventEntry & { endAt: null } {
+  return entry.type === "event" && entry.endAt === null;
+}
