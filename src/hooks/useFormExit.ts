@@ -1,0 +1,64 @@
+import { useNavigation } from "expo-router";
+import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
+import { useRef, useState } from "react";
+
+import { hasFields } from "../utils/changedFields";
+import { useAttempt } from "./useAttempt";
+import { useDevice } from "./useDevice";
+import { useSheet } from "./useSheet";
+import { useNow } from "./useTime";
+
+interface Draft<Problems extends object = object> {
+  isChanged: boolean;
+  /** What blocks Save at this moment, by field. */
+  check(now: number): Problems;
+  save(now: number): Promise<unknown>;
+  /** What a screen reader says afterwards, if "Saved" is not enough. */
+  news?: string;
+}
+
+export type FormExit = ReturnType<typeof useFormExit>;
+
+/** The ways out of a form: Save checks, writes and leaves; any other asks before losing changes. */
+export function useFormExit<Problems extends object>(draft: Draft<Problems>) {
+  const navigation = useNavigation();
+  const device = useDevice();
+  const { attempt, error } = useAttempt();
+  const discarding = useSheet<NavigationAction>();
+  const finished = useRef(false);
+  const [wasBlocked, setWasBlocked] = useState(false);
+  // Problems show from the first blocked Save, and each goes as soon as it is mended.
+  const checkedAt = useNow(wasBlocked);
+  const problems: Partial<Problems> = checkedAt === null ? {} : draft.check(checkedAt);
+
+  usePreventRemove(draft.isChanged, ({ data: { action } }) => {
+    if (finished.current) navigation.dispatch(action);
+    else discarding.open(action);
+  });
+
+  /** Leaves once `write` has succeeded, and says `news`. */
+  async function finish(news: string, write: () => Promise<unknown>) {
+    if (finished.current || !(await attempt(write))) return;
+    finished.current = true;
+    device.haptic();
+    device.screenReader.announce(news);
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  function saveWith(news: string, write: Draft["save"]) {
+    const now = Date.now();
+    if (hasFields(draft.check(now))) setWasBlocked(true);
+    else void finish(news, () => write(now));
+  }
+
+  return {
+    save: () => saveWith(draft.news ?? "Saved", draft.save),
+    saveWith,
+    finish,
+    problems,
+    hideProblems: () => setWasBlocked(false),
+    error: hasFields(problems) ? "Not saved yet. Check what is marked above." : error,
+    discarding,
+    discard: () => navigation.dispatch(discarding.subject!),
+  };
+}

@@ -1,0 +1,41 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import { presetOr30Days, type Selection } from "../../data/range";
+import type { Day } from "../../data/types";
+import { entryAdded, journalOpened } from "../changes";
+
+interface FiltersState {
+  /** The day that Home's list begins at, or null for today. */
+  homeDay: Day | null;
+  history: Selection;
+}
+
+const initialState: FiltersState = { homeDay: null, history: { range: "30" } };
+
+export const filters = createSlice({
+  name: "filters",
+  initialState,
+  reducers: {
+    homeDayChosen(state, { payload }: PayloadAction<Day | null>) {
+      state.homeDay = payload;
+    },
+    historyFiltered(state, { payload }: PayloadAction<Partial<Selection>>) {
+      Object.assign(state.history, payload);
+    },
+    historyFiltersCleared(state) {
+      state.history = { range: "all" };
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(journalOpened, (_, { payload }) => ({
+        homeDay: null,
+        history: { range: presetOr30Days(payload.settings.lastExportRange) },
+      }))
+      // A new entry would be hidden by a list that begins in the past.
+      .addCase(entryAdded, (state) => {
+        state.homeDay = null;
+      }),
+});
+
+export const { homeDayChosen, historyFiltered, historyFiltersCleared } = filters.actions;
