@@ -1,0 +1,18 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+function findChromium() {
+  const folders = process.env.PATH.split(path.delimiter);
+  const found = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(
+    existsSync,
+  );
+  if (!found) throw new Error("Chromium isn't on PATH. Install it, or set CHROMIUM to its path.");
+  return found;
+}
+
+export const launchOptions = {
+  executablePath: process.env.CHROMIUM ?? findChromium(),
+  args: ["--disable-gpu", "--font-render-hinting=none"],
+};
