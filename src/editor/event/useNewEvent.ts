@@ -1,0 +1,51 @@
+import { useState } from "react";
+
+import type { EventFields, EventKind, Instant } from "../../data/types";
+import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
+import { selectKinds } from "../../store/slices/journal";
+import { addEvent } from "../../store/writes/entries";
+import { eventProblems } from "./eventProblems";
+
+/** A null time stands for the moment of the tap on Save. */
+interface NewEvent {
+  kindId?: string;
+  isPast: boolean;
+  startAt: Instant | null;
+  endAt: Instant | null;
+  /** The "Just ended, lasted" chip that gave the times. */
+  lasted?: number;
+  severity: number | null;
+  notes: string;
+}
+
+const BLANK: NewEvent = { isPast: false, startAt: null, endAt: null, severity: null, notes: "" };
+
+function toFields(values: NewEvent, kind: EventKind, now: Instant): EventFields {
+  const fields = { kindId: kind.id, severity: values.severity, notes: values.notes };
+  const startAt = values.startAt ?? now;
+  if (!kind.isTimed) return { ...fields, startAt, endAt: startAt };
+  if (values.isPast) return { ...fields, startAt, endAt: values.endAt ?? now };
+  return { ...fields, startAt: now, endAt: null };
+}
+
+export function useNewEvent() {
+  const dispatch = useAppDispatch();
+  const kinds = useAppSelector(selectKinds).filter(({ archived }) => !archived);
+  const [values, setValues] = useState(BLANK);
+  const kind = kinds.find(({ id }) => id === values.kindId) ?? kinds[0];
+
+  return {
+    kinds,
+    kind,
+    values,
+    change: (changes: Partial<NewEvent>) => setValues((current) => ({ ...current, ...changes })),
+    isChanged: values.notes !== "" || (values.severity ?? values.startAt ?? values.endAt) !== null,
+    check(now: Instant) {
+      if (!kind) return { kindId: "Choose a kind." };
+      const fields = toFields(values, kind, now);
+      return eventProblems(fields, fields, now);
+    },
+    save: (now: Instant) => dispatch(addEvent(toFields(values, kind!, now))),
+    news: kind?.isTimed && !values.isPast ? `${kind.name} started` : undefined,
+  };
+}

@@ -1,0 +1,52 @@
+import { FlashList } from "@shopify/flash-list";
+import { View } from "react-native";
+
+import { Button } from "../../components/base/Button";
+import { surfaces } from "../../components/base/surfaces";
+import { ReadFailure } from "../../components/feedback/ReadFailure";
+import { SheetActions, SheetBody } from "../../components/frames/Sheet";
+import { dayOf, shiftDay } from "../../data/days";
+import { timeOf } from "../../data/entry";
+import { useDevice } from "../../hooks/useDevice";
+import { useOldestEntryQuery } from "../../store/reads";
+import { type DayChoice, MonthCard } from "./MonthCard";
+import { monthOf, monthsBetween } from "./monthLayout";
+
+/** Every month from the journal's first to this one. Only those in view are mounted and read. */
+export function Months(choice: DayChoice) {
+  const { chosen, today, onChoose } = choice;
+  const { firstWeekday } = useDevice().locale();
+  const { data: oldest, isError, refetch } = useOldestEntryQuery();
+  if (isError) {
+    return (
+      <SheetBody>
+        <ReadFailure onRetry={refetch} />
+      </SheetBody>
+    );
+  }
+  if (oldest === undefined) return null;
+
+  const firstDay = oldest ? dayOf(timeOf(oldest)) : today;
+  const lastMonth = shiftDay(monthOf(today), -1);
+  const months = monthsBetween(firstDay < lastMonth ? firstDay : lastMonth, today);
+
+  return (
+    <>
+      <View style={surfaces.fill}>
+        <FlashList
+          data={months}
+          keyExtractor={(month) => month}
+          initialScrollIndex={Math.max(0, months.indexOf(monthOf(chosen)))}
+          drawDistance={100}
+          renderItem={({ item }) => (
+            <MonthCard month={item} firstWeekday={firstWeekday} {...choice} />
+          )}
+        />
+      </View>
+      <SheetActions>
+        <Button grow label="First entry" disabled={!oldest} onPress={() => onChoose(firstDay)} />
+        <Button grow label="Today" onPress={() => onChoose(today)} />
+      </SheetActions>
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import { useRef, useState } from "react";
+
+import { Button } from "../../components/base/Button";
+import { Group } from "../../components/base/Group";
+import { FigureRow } from "../../components/base/ListRow";
+import type { DateRowHandle } from "../../components/forms/DateRow";
+import { LengthChips } from "../../components/forms/LengthChips";
+import { MomentRow } from "../../components/forms/MomentRow";
+import { SheetBody } from "../../components/frames/Sheet";
+import { HOUR, MINUTE } from "../../constants/time";
+import { formatDuration } from "../../data/duration";
+import type { Clock } from "../../data/timeText";
+import { elapsed, snapEnd, timeProblems } from "../../data/timing";
+import type { EventEntry, EventTimes } from "../../data/types";
+import { useAttempt } from "../../hooks/useAttempt";
+import { useDevice } from "../../hooks/useDevice";
+import { useAppDispatch } from "../../hooks/useStore";
+import { useNow } from "../../hooks/useTime";
+import { editEvent } from "../../store/writes/entries";
+import { changedFields, hasFields } from "../../utils/changedFields";
+
+const STEPS = [5 * MINUTE, 15 * MINUTE, 30 * MINUTE, HOUR];
+
+/** A time, with the step that gave it if a chip did. */
+interface Moved<At> {
+  at: At;
+  step?: number;
+}
+
+interface Props {
+  event: EventEntry;
+  clock: Clock;
+  onDone: () => void;
+}
+
+export function AdjustTimes({ event, clock, onDone }: Props) {
+  const dispatch = useAppDispatch();
+  const device = useDevice();
+  const { attempt, error } = useAttempt();
+  const now = useNow(true)!;
+  const [start, setStart] = useState<Moved<number>>({ at: event.startAt });
+  const [end, setEnd] = useState<Moved<number | null>>({ at: event.endAt });
+  const startRow = useRef<DateRowHandle>(null);
+  const endRow = useRef<DateRowHandle>(null);
+
+  const times = { startAt: start.at, endAt: end.at };
+  const changed = changedFields<EventTimes>(event, times);
+  const problems = timeProblems(times, changed, now);
+
+  async function save() {
+    if (hasFields(problems) || !(await attempt(() => dispatch(editEvent(event.id, changed)))))
+      return;
+    device.haptic();
+    device.screenReader.announce("Times saved");
+    onDone();
+  }
+
+  return (
+    <SheetBody
+      error={error}
+      actions={<Button large grow look="primary" label="Save" onPress={save} />}
+    >
+      <LengthChips
+        heading="Started earlier, by"
+        lengths={STEPS}
+        chosen={start.step}
+        onChange={(step) => setStart({ at: event.startAt - (step ?? 0), step })}
+      >
+        <Button
+          grow
+          label="Pick"
+          aria-label="Pick the start"
+          onPress={() => startRow.current?.togglePicker()}
+        />
+      </LengthChips>
+      <LengthChips
+        heading={event.endAt === null ? "Already ended, how long ago" : "Ended earlier, by"}
+        lengths={STEPS}
+        chosen={end.step}
+        longest={(event.endAt ?? now) - start.at}
+        onChange={(step) =>
+          setEnd({ at: step ? (event.endAt ?? Date.now()) - step : event.endAt, step })
+        }
+      >
+        <Button
+          grow
+          label="Pick"
+          aria-label="Pick the end"
+          onPress={() => endRow.current?.togglePicker()}
+        />
+      </LengthChips>
+      <Group>
+        <MomentRow
+          ref={startRow}
+          label="Start"
+          clock={clock}
+          of={times}
+          value={start.at}
+          error={problems.startAt}
+          onChange={(at) => setStart({ at })}
+        />
+        <MomentRow
+          ref={endRow}
+          label="End"
+          unset="Still running"
+          clock={clock}
+          of={times}
+          value={end.at}
+          error={problems.endAt}
+          adjust={(at) => snapEnd(start.at, at)}
+          onChange={(at) => setEnd({ at })}
+        />
+        <FigureRow
+          label="Duration"
+          figure={problems.endAt ? "–" : formatDuration(elapsed(times, now))}
+        />
+      </Group>
+    </SheetBody>
+  );
+}
