@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+
+import { Button } from "../components/base/Button";
+import { Icon } from "../components/base/Icon";
+import { Sheet, SheetBody } from "../components/frames/Sheet";
+import { useSheet } from "../hooks/useSheet";
+
+interface Props {
+  title: string;
+  value: string | undefined;
+  /** What it is called when it filters nothing. */
+  unset: string;
+  onUnset: () => void;
+  children: ReactNode;
+}
+
+export function FilterButton({ title, value, unset, onUnset, children }: Props) {
+  const sheet = useSheet();
+
+  function clear() {
+    sheet.close();
+    onUnset();
+  }
+
+  return (
+    <>
+      <Button
+        label={value ?? unset}
+        look={value ? "chosen" : "plain"}
+        after={<Icon name="chevron-down" size={16} />}
+        onPress={sheet.open}
+      />
+      <Sheet control={sheet} title={title}>
+        <SheetBody
+          actions={
+            <>
+              <Button large grow label={unset} onPress={clear} />
+              <Button large grow look="primary" label="Done" onPress={sheet.close} />
+            </>
+          }
+        >
+          {children}
+        </SheetBody>
+      </Sheet>
+    </>
+  );
+}

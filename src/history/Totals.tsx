@@ -1,0 +1,42 @@
+import { AppText } from "../components/base/AppText";
+import { Card } from "../components/base/Card";
+import {
+  formatLength,
+  formatMeanSeverity,
+  ongoingNote,
+  partlyOutsideNote,
+  ratedNote,
+} from "../data/summary/figureText";
+import type { Summary } from "../data/summary/summary";
+import { formatCount } from "../utils/counts";
+import { Figures } from "./Figures";
+
+const COUNTING = "…";
+
+export function Totals({ summary }: { summary: Summary | undefined }) {
+  const note = summary && partlyOutsideNote(summary);
+  return (
+    <Card raised role="group" aria-label="Totals" aria-busy={!summary}>
+      <Figures
+        figures={[
+          {
+            name: summary?.entries === 1 ? "entry" : "entries",
+            value: summary ? formatCount(summary.entries) : COUNTING,
+            basis: summary && ongoingNote(summary),
+          },
+          { name: "total duration", value: summary ? formatLength(summary.totalMs) : COUNTING },
+          {
+            name: "average severity",
+            value: summary ? formatMeanSeverity(summary) : COUNTING,
+            basis: summary && ratedNote(summary),
+          },
+        ]}
+      />
+      {note !== undefined && (
+        <AppText as="caption" tone="muted">
+          {note}
+        </AppText>
+      )}
+    </Card>
+  );
+}
