@@ -1,0 +1,54 @@
+import type { Instant } from "../data/types";
+import { useDevice } from "../hooks/useDevice";
+import type { Job } from "../hooks/useJob";
+import { useSheet } from "../hooks/useSheet";
+import { useAppDispatch } from "../hooks/useStore";
+import { editSettings } from "../store/writes/settings";
+import { createBackup } from "./createBackup";
+
+const BACKING_UP = {
+  label: "Making your backup",
+  failure: "The backup couldn’t be saved. Check that there is free space and try again.",
+};
+const NOTING = {
+  label: "Noting the date",
+  failure:
+    "Your file is fine, but its date couldn’t be noted here. Check that the phone has free space.",
+};
+
+/** The two ways to make a backup. "Last backup" moves only when the file is known to be saved. */
+export function useBackingUp(job: Job) {
+  const dispatch = useAppDispatch();
+  const { files } = useDevice();
+  const question = useSheet<Instant>();
+
+  async function noteSaved(lastBackupAt: Instant) {
+    await dispatch(editSettings({ lastBackupAt }));
+    return "Backup saved";
+  }
+
+  const share = () =>
+    job.run(BACKING_UP, async (progress) => {
+      const { file, at } = await dispatch(createBackup(progress));
+      await progress(1);
+      await files.share(file);
+      // The share sheet doesn't say whether it was cancelled.
+      question.open(at);
+    });
+
+  const saveToFolder = () =>
+    job.run(BACKING_UP, async (progress) => {
+      const folder = await files.pickFolder();
+      if (!folder) return;
+      const { file, at } = await dispatch(createBackup(progress));
+      await folder.save(file);
+      return noteSaved(at);
+    });
+
+  return {
+    share,
+    saveToFolder,
+    question,
+    confirmSaved: () => job.run(NOTING, () => noteSaved(question.subject!)),
+  };
+}
