@@ -1,0 +1,89 @@
+import { randomUUID } from "expo-crypto";
+import { getDocumentAsync } from "expo-document-picker";
+import { Directory, File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
+
+import type { CachedFile, Files, PickedFile } from "../files";
+import { cacheFile, discard, publish, sweep } from "./cache";
+
+const TYPES = {
+  csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
+  pdf: { mimeType: "application/pdf", UTI: "com.adobe.pdf" },
+  json: { mimeType: "application/json", UTI: "public.json" },
+};
+
+// Android's, then iOS's.
+const CANCELLED = ["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED"];
+
+/**
+ * Android gives the original, which is read through a copy. The picker's own copying is off,
+ * since it would copy a 2 GB video before its size could be refused.
+ */
+async function throughCopy(original: File, size: number | undefined): Promise<PickedFile> {
+  const copy = cacheFile(randomUUID());
+  if (!size) await original.copy(copy);
+  return {
+    size: size || copy.size,
+    async bytes() {
+      if (!copy.exists) await original.copy(copy);
+      return copy.bytes();
+    },
+    release: () => discard(copy),
+  };
+}
+
+async function saveIn(folder: Directory, { uri, name, type }: CachedFile) {
+  const source = new File(uri);
+  // Given a name that is taken, by a backup of the same minute, Android adds a number and iOS throws.
+  const namesake = Platform.OS === "ios" ? new File(folder, name) : undefined;
+  const saved = namesake?.exists ? namesake : folder.createFile(name, TYPES[type].mimeType);
+  try {
+    saved.write(await source.bytes());
+    const checksum = saved.md5;
+    if (!checksum || checksum !== source.md5) throw new Error("The file did not read back whole");
+  } catch (error) {
+    await discard(saved);
+    throw error;
+  }
+}
+
+export const files: Files = {
+  async create(name, type) {
+    const part = cacheFile(randomUUID());
+    part.create();
+    return {
+      async append(text) {
+        part.write(text, { append: true });
+        return part.size;
+      },
+      finish: () => publish(part, name, type),
+      abandon: () => discard(part),
+    };
+  },
+
+  share: ({ uri, type }) => shareAsync(uri, TYPES[type]),
+
+  async pickFile() {
+    // Any type: a filter for JSON greys out backups that some providers label otherwise.
+    const { assets } = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: false });
+    const picked = assets?.[0];
+    if (!picked) return null;
+    const file = new File(picked.uri);
+    if (Platform.OS === "android") return throughCopy(file, picked.size);
+    // iOS has made a copy already.
+    return { size: file.size, bytes: () => file.bytes(), release: () => discard(file) };
+  },
+
+  async pickFolder() {
+    try {
+      const folder = await Directory.pickDirectoryAsync();
+      return { save: (file) => saveIn(folder, file) };
+    } catch (error) {
+      if (CANCELLED.includes((error as { code: string }).code)) return null;
+      throw error;
+    }
+  },
+
+  sweep,
+};
