@@ -1,0 +1,28 @@
+import { createFocusTrap } from "focus-trap";
+
+import type { ScreenReader } from "../../src/device/screenReader";
+import { switches } from "../switches";
+
+declare global {
+  interface Document {
+    ariaNotify?(text: string): void;
+  }
+}
+
+export const screenReader: ScreenReader = {
+  // A page can't tell.
+  isOn: async () => switches.current.screenReaderOn,
+  announce: (text) => document.ariaNotify?.(text),
+  holdFocus(sheet) {
+    const dialog = sheet as unknown as HTMLElement;
+    dialog.tabIndex = -1;
+    const trap = createFocusTrap(dialog, {
+      initialFocus: dialog,
+      fallbackFocus: dialog,
+      allowOutsideClick: true,
+      escapeDeactivates: false,
+      preventScroll: true,
+    }).activate();
+    return () => void trap.deactivate();
+  },
+};
