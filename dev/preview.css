@@ -36,7 +36,7 @@ body {
 textarea {
   field-sizing: content;
 }
-[role="dialog"] {
+[role="dialog"] h2 {
   outline: none;
 }
 

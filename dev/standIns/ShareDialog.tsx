@@ -12,7 +12,7 @@ import { download, shareSheet } from "./files";
 const DESCRIPTIONS = {
   csv: "CSV table",
   json: "Backup file",
-  pdf: "PDF report. In the print dialog, choose Save as PDF.",
+  pdf: "Choose Save as PDF when asked",
 };
 
 /** Like a phone's share sheet, it never says whether the file was taken. */

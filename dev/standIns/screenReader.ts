@@ -15,10 +15,11 @@ export const screenReader: ScreenReader = {
   announce: (text) => document.ariaNotify?.(text),
   holdFocus(sheet) {
     const dialog = sheet as unknown as HTMLElement;
-    dialog.tabIndex = -1;
+    const title = dialog.querySelector("h2")!;
+    title.tabIndex = -1;
     const trap = createFocusTrap(dialog, {
-      initialFocus: dialog,
-      fallbackFocus: dialog,
+      initialFocus: title,
+      fallbackFocus: title,
       allowOutsideClick: true,
       escapeDeactivates: false,
       preventScroll: true,

@@ -45,8 +45,8 @@ export function RestoreOffer({ backup, entriesHere, job, onBackUp, onCancel, onR
   const running = useAppSelector(selectRunning).length;
   const choice = (
     <>
-      <Button large grow label="Cancel" onPress={onCancel} />
-      <Button large grow look="danger" label="Replace all" onPress={() => onReplace(backup)} />
+      <Button large oneOf={2} label="Cancel" onPress={onCancel} />
+      <Button large oneOf={2} look="danger" label="Replace all" onPress={() => onReplace(backup)} />
     </>
   );
   return (

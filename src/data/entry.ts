@@ -1,4 +1,4 @@
-import type { Entry, EventEntry, Instant, Topic } from "./types";
+import type { Entry, EventEntry, EventTimes, Instant, Topic } from "./types";
 
 /** Readings have no kind. This stands beside the kinds wherever entries are named or filtered. */
 export const BLOOD_PRESSURE: Topic = {
@@ -10,6 +10,11 @@ export const BLOOD_PRESSURE: Topic = {
 /** The instant that an entry is listed under. */
 export function timeOf(entry: Entry): Instant {
   return entry.type === "event" ? entry.startAt : entry.measuredAt;
+}
+
+/** A reading is a point in time. */
+export function timesOf(entry: Entry): EventTimes {
+  return entry.type === "event" ? entry : { startAt: entry.measuredAt, endAt: entry.measuredAt };
 }
 
 export function topicIdOf(entry: Entry): string {

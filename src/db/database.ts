@@ -8,7 +8,7 @@ export interface Database extends Sql {
 }
 
 // The rollback journal is kept over WAL, whose log holds deleted text until a checkpoint.
-const PRAGMAS = `
+export const PRAGMAS = `
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
   PRAGMA synchronous = FULL;

@@ -34,8 +34,8 @@ export function FilterButton({ title, value, unset, onUnset, children }: Props) 
         <SheetBody
           actions={
             <>
-              <Button large grow label={unset} onPress={clear} />
-              <Button large grow look="primary" label="Done" onPress={sheet.close} />
+              <Button large oneOf={2} label={unset} onPress={clear} />
+              <Button large oneOf={2} look="primary" label="Done" onPress={sheet.close} />
             </>
           }
         >

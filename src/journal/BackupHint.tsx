@@ -30,8 +30,8 @@ export function BackupHint({ listed }: { listed: number }) {
       quiet
       text="Your journal is only on this phone. If the phone is lost, a backup file is your only copy."
     >
-      <Button grow label="Not now" onPress={dismiss} />
-      <Button grow label="Back up" onPress={backUp} />
+      <Button oneOf={2} label="Not now" onPress={dismiss} />
+      <Button oneOf={2} label="Back up" onPress={backUp} />
     </Notice>
   );
 }

@@ -34,8 +34,8 @@ export function EmptyJournal({ day }: { day: Day | null }) {
         onPress={() => router.navigate("/entry/new?mode=reading")}
       />
       <Row wrap>
-        <Button grow label="Manage kinds" onPress={() => router.navigate("/kinds")} />
-        <Button grow label="Restore a backup" onPress={() => router.navigate("/backup")} />
+        <Button oneOf={2} label="Manage kinds" onPress={() => router.navigate("/kinds")} />
+        <Button oneOf={2} label="Restore a backup" onPress={() => router.navigate("/backup")} />
       </Row>
     </Message>
   );

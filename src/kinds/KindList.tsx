@@ -76,6 +76,7 @@ export function KindList({ kinds, arrows, onReorder, onToggleQuick }: Props) {
         rowGap={1}
         overDrag="none"
         activeItemScale={1}
+        activeItemShadowOpacity={0}
         dragActivationDelay={0}
         enableActiveItemSnap={false}
         itemEntering={null}

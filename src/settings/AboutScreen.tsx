@@ -41,9 +41,9 @@ export function AboutScreen() {
       </Group>
       <Sheet control={licence} title={licence.subject?.work ?? ""}>
         <SheetBody>
-          <AppText as="small" tone="secondary">
-            {licence.subject?.text}
-          </AppText>
+          {licence.subject && (
+            <Passage title={licence.subject.licence} text={licence.subject.text} />
+          )}
         </SheetBody>
       </Sheet>
     </Screen>

@@ -1,21 +1,22 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "react-native";
-import { useUnistyles } from "react-native-unistyles";
 
 import { useStillness } from "../hooks/useStillness";
+import { themes } from "../styles/themes";
 import { useAppearance } from "./useAppearance";
 import { useUpkeep } from "./useUpkeep";
 
 export function Screens() {
-  useAppearance();
+  const themeName = useAppearance();
   useUpkeep();
-  const { theme, rt } = useUnistyles();
   const still = useStillness();
-  const dark = rt.themeName === "dark";
+  const dark = themeName === "dark";
   const base = dark ? DarkTheme : DefaultTheme;
 
   return (
-    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: theme.colors.canvas } }}>
+    <ThemeProvider
+      value={{ ...base, colors: { ...base.colors, background: themes[themeName].colors.canvas } }}
+    >
       <StatusBar barStyle={dark ? "light-content" : "dark-content"} />
       <Stack
         screenOptions={{

@@ -1,25 +1,22 @@
 import { useLayoutEffect } from "react";
-import { UnistylesRuntime, useUnistyles } from "react-native-unistyles";
+import { useColorScheme } from "react-native";
+import { UnistylesRuntime } from "react-native-unistyles";
 
 import { useDevice } from "../hooks/useDevice";
 import { useAppSelector } from "../hooks/useStore";
 import { selectSettings } from "../store/slices/journal";
+import { themes } from "../styles/themes";
 
-/** Applies the Appearance setting to the app's theme and to the system's own parts. */
+/** Applies the Appearance setting to the app and to the system's own parts. Gives the theme's name. */
 export function useAppearance() {
   const device = useDevice();
-  const { theme } = useUnistyles();
   const appearance = useAppSelector((state) => selectSettings(state).appearance);
+  const phoneScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const name = appearance === "system" ? phoneScheme : appearance;
 
   useLayoutEffect(() => {
-    const adaptive = appearance === "system";
-    if (UnistylesRuntime.hasAdaptiveThemes !== adaptive)
-      UnistylesRuntime.setAdaptiveThemes(adaptive);
-    if (!adaptive) UnistylesRuntime.setTheme(appearance);
-  }, [appearance]);
-
-  useLayoutEffect(
-    () => device.matchAppearance(appearance, theme.colors.canvas),
-    [appearance, device, theme.colors.canvas],
-  );
+    UnistylesRuntime.setTheme(name);
+    device.matchAppearance(appearance, themes[name].colors.canvas);
+  }, [appearance, device, name]);
+  return name;
 }

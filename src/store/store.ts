@@ -51,7 +51,7 @@ export function createStore(device: Device) {
       })
         .prepend(middleware)
         .concat(reads.middleware),
-    // The default would hold each finished read back for a frame.
-    enhancers: (defaults) => defaults({ autoBatch: { type: "tick" } }),
+    // React batches already, and this would hold each finished read back for a frame.
+    enhancers: (defaults) => defaults({ autoBatch: false }),
   });
 }

@@ -1,3 +1,4 @@
+import { Appearance } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { themes } from "./themes";
@@ -8,4 +9,7 @@ declare module "react-native-unistyles" {
   export interface UnistylesThemes extends Themes {}
 }
 
-StyleSheet.configure({ themes, settings: { adaptiveThemes: true } });
+// The phone's scheme holds until the Appearance setting has been read.
+const initialTheme = Appearance.getColorScheme() === "dark" ? "dark" : "light";
+
+StyleSheet.configure({ themes, settings: { initialTheme } });

@@ -13,8 +13,10 @@ export function openSqlite(path = ":memory:") {
     raw,
     before: (_statement, _params?) => {},
     async exec(script) {
-      connection.before(script);
-      raw.exec(script);
+      for (const statement of script.split(";").filter((part) => part.trim())) {
+        connection.before(statement);
+        raw.exec(statement);
+      }
     },
     async query(statement, params = {}) {
       connection.before(statement, params);
@@ -29,4 +31,13 @@ export function openSqlite(path = ":memory:") {
 
 export function bindings(params) {
   return Object.fromEntries(Object.entries(params).map(([name, value]) => [name.slice(1), value]));
+}
+
+/** Makes the nth statement from now fail. Gives a function that says whether that many have run. */
+export function failOnce(connection, nth = 1) {
+  let count = 0;
+  connection.before = () => {
+    if (++count === nth) throw new Error("disk I/O error");
+  };
+  return () => count >= nth;
 }

@@ -12,7 +12,7 @@ const LOOKS = {
   plain: { fill: "control", edge: "line", text: "text" },
   resting: { fill: "control", edge: "line", text: "muted" },
   chosen: { fill: "raised", edge: "text", text: "text" },
-  danger: { fill: "danger", edge: "danger", text: "onDanger" },
+  danger: { fill: "dangerFill", edge: "dangerFill", text: "onAction" },
 } satisfies Record<string, Record<"fill" | "edge" | "text", ColorRole>>;
 
 type Look = keyof typeof LOOKS;
@@ -24,6 +24,8 @@ export interface ButtonProps extends AccessibilityProps {
   large?: boolean;
   /** Takes a share of the room left in its row. */
   grow?: boolean;
+  /** Grows to the same width as the rest of a row of this many, unless its label needs more. */
+  oneOf?: number;
   disabled?: boolean;
   before?: ReactNode;
   after?: ReactNode;
@@ -35,12 +37,21 @@ export function Button({
   look = "plain",
   large,
   grow,
+  oneOf,
   before,
   after,
   ...props
 }: ButtonProps) {
   return (
-    <Tappable style={[styles.capsule(look), large && styles.large, grow && styles.grow]} {...props}>
+    <Tappable
+      style={[
+        styles.capsule(look),
+        large && styles.large,
+        (grow || oneOf !== undefined) && styles.grow,
+        oneOf !== undefined && styles.share(oneOf),
+      ]}
+      {...props}
+    >
       {before}
       <AppText as="button" tone={LOOKS[look].text} centered>
         {label}
@@ -64,6 +75,8 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors[LOOKS[look].edge],
     backgroundColor: theme.colors[LOOKS[look].fill],
   }),
-  large: { minHeight: size.action },
+  large: { minHeight: size.action, paddingHorizontal: space.xl },
+  // A little under its share, to leave room for the gaps.
+  share: (oneOf: number) => ({ minWidth: `${100 / oneOf - 3}%` }),
   grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
 }));

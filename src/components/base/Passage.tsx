@@ -4,10 +4,10 @@ import { space } from "../../styles/tokens";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 
-/** A few sentences under a heading. */
+/** A few sentences under a heading. It takes the focus, so a keyboard can scroll to it. */
 export function Passage({ title, text }: { title: string; text: string }) {
   return (
-    <Card style={styles.passage}>
+    <Card tabIndex={0} style={styles.passage}>
       <AppText role="heading" aria-level={2} as="name">
         {title}
       </AppText>

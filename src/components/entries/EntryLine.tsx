@@ -33,38 +33,43 @@ export const EntryLine = memo(function EntryLine({
 }: Props) {
   const times = formatEntryTimes(entry, clock24h);
   const notes = notesPreview(entry.notes);
+  const sentence = [topic.name, times, figuresInWords(entry), notes].filter(Boolean).join(", ");
   const beginsDay = heading !== undefined;
   return (
     <View style={[surfaces.column, styles.place, endsDay && styles.lastPlace]}>
       {beginsDay && <SectionHeading text={heading} />}
-      <Tappable
-        aria-label={[topic.name, times, figuresInWords(entry), notes].filter(Boolean).join(", ")}
-        onPress={() => router.navigate(`/entry/${entry.id}`)}
-        style={styles.line(beginsDay, endsDay)}
-      >
-        <Row wrap spread>
-          <Row>
-            <Dot color={topic.color} />
-            <AppText as="name">{topic.name}</AppText>
+      <Tappable onPress={() => router.navigate(`/entry/${entry.id}`)}>
+        {/* The button takes its name from this, which a phone must therefore not flatten away. */}
+        <View
+          collapsable={false}
+          role="group"
+          aria-label={sentence}
+          style={styles.line(beginsDay, endsDay)}
+        >
+          <Row wrap spread>
+            <Row>
+              <Dot color={topic.color} />
+              <AppText as="name">{topic.name}</AppText>
+            </Row>
+            <AppText as="value">{mainFigure(entry)}</AppText>
           </Row>
-          <AppText as="value">{mainFigure(entry)}</AppText>
-        </Row>
-        <Row wrap spread style={styles.indented}>
-          <AppText as="time" tone="muted">
-            {times}
-          </AppText>
-          {entry.type === "event" && entry.severity !== null && (
-            <SeverityMeter severity={entry.severity} color={topic.color} />
+          <Row wrap spread style={styles.indented}>
+            <AppText as="time" tone="muted">
+              {times}
+            </AppText>
+            {entry.type === "event" && entry.severity !== null && (
+              <SeverityMeter severity={entry.severity} color={topic.color} />
+            )}
+            {entry.type === "reading" && entry.pulse !== null && (
+              <AppText as="time" tone="muted">{`pulse ${entry.pulse}`}</AppText>
+            )}
+          </Row>
+          {notes !== "" && (
+            <AppText as="small" tone="secondary" numberOfLines={1} style={styles.indented}>
+              {notes}
+            </AppText>
           )}
-          {entry.type === "reading" && entry.pulse !== null && (
-            <AppText as="time" tone="muted">{`pulse ${entry.pulse}`}</AppText>
-          )}
-        </Row>
-        {notes !== "" && (
-          <AppText as="small" tone="secondary" numberOfLines={1} style={styles.indented}>
-            {notes}
-          </AppText>
-        )}
+        </View>
       </Tappable>
     </View>
   );

@@ -1,7 +1,7 @@
 import { Button, type ButtonProps } from "../base/Button";
 import { Icon } from "../base/Icon";
 
-interface Props extends Pick<ButtonProps, "onPress" | "grow"> {
+interface Props extends Pick<ButtonProps, "onPress" | "grow" | "oneOf"> {
   kindName: string;
 }
 

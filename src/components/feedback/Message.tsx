@@ -19,7 +19,7 @@ export function Message({ title, text, children }: Props) {
     <View style={styles.message}>
       <View style={styles.words}>
         <Icon name="ebbnote" size={72} tone="track" />
-        <AppText role="heading" as="title" centered>
+        <AppText role="heading" aria-level={1} as="title" centered>
           {title}
         </AppText>
         <AppText tone="muted" centered>

@@ -24,7 +24,7 @@ export function Choice<T>({
       {options.map((option) => (
         <Chip
           key={nameOf(option)}
-          grow={!colorOf}
+          oneOf={colorOf ? undefined : options.length}
           label={nameOf(option)}
           color={colorOf?.(option)}
           chosen={option === value}

@@ -1,6 +1,5 @@
-import type { ReactNode } from "react";
-
 import { durationInBrief } from "../../data/duration";
+import { Button } from "../base/Button";
 import { SectionHeading } from "../base/Label";
 import { Row } from "../base/Row";
 import { Chip } from "./Chip";
@@ -13,7 +12,8 @@ interface Props {
   longest?: number;
   /** Undefined when the chosen chip is tapped again. */
   onChange: (length: number | undefined) => void;
-  children?: ReactNode;
+  /** Adds a last chip that opens a picker. */
+  pick?: { label: string; onPress: () => void };
 }
 
 export function LengthChips({
@@ -22,7 +22,7 @@ export function LengthChips({
   chosen,
   longest = Infinity,
   onChange,
-  children,
+  pick,
 }: Props) {
   return (
     <>
@@ -31,7 +31,7 @@ export function LengthChips({
         {lengths.map((length) => (
           <Chip
             key={length}
-            grow
+            oneOf={5}
             role="checkbox"
             label={durationInBrief(length)}
             chosen={length === chosen}
@@ -39,7 +39,7 @@ export function LengthChips({
             onPress={() => onChange(length === chosen ? undefined : length)}
           />
         ))}
-        {children}
+        {pick && <Button oneOf={5} label="Pick" aria-label={pick.label} onPress={pick.onPress} />}
       </Row>
     </>
   );

@@ -34,10 +34,10 @@ export function Confirmation({
       <SheetBody
         actions={
           <>
-            <Button large grow label={cancel} onPress={control.close} />
+            <Button large oneOf={2} label={cancel} onPress={control.close} />
             <Button
               large
-              grow
+              oneOf={2}
               look={destructive ? "danger" : "primary"}
               label={confirm}
               onPress={accept}

@@ -6,6 +6,8 @@ import { space } from "../../styles/tokens";
 import { AppText } from "../base/AppText";
 import { Label } from "../base/Label";
 
+const MAIN_HEADING = { role: "heading", "aria-level": 1 } as const;
+
 interface Props {
   eyebrow?: string;
   color?: string;
@@ -18,12 +20,12 @@ export function ScreenTitle({ eyebrow, color, children }: Props) {
   return (
     <View style={styles.title}>
       {eyebrow !== undefined && (
-        <View accessible role={isPlain ? undefined : "heading"}>
+        <View accessible {...(!isPlain && MAIN_HEADING)}>
           <Label text={eyebrow} color={color} />
         </View>
       )}
       {isPlain ? (
-        <AppText role="heading" as="title">
+        <AppText {...MAIN_HEADING} as="title">
           {children}
         </AppText>
       ) : (

@@ -21,9 +21,9 @@ interface Props {
 /** Heads a tab: its name, and the dates that it shows, which a tap changes. */
 export function TitleCapsule({ title, dates, action, onPress, children }: Props) {
   return (
-    <View style={[surfaces.column, styles.place]}>
+    <View style={[surfaces.column, surfaces.fadingEdge(space.xs), styles.place]}>
       <Row style={[styles.capsule, surfaces.outlined]}>
-        <View role="heading" style={surfaces.fill}>
+        <View role="heading" aria-level={1} style={surfaces.fill}>
           <Tappable
             aria-label={`${title}, ${dates}. ${action}`}
             onPress={onPress}

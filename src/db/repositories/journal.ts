@@ -21,7 +21,10 @@ export async function eraseJournal(sql: SqlConnection, clock24h: boolean): Promi
   await seedJournal(sql, clock24h);
 }
 
-/** Gives unused pages back, so that the file's size no longer tells how much it once held. */
-export async function shrinkFile(sql: Sql): Promise<void> {
+/**
+ * Writes the file anew. `secure_delete` overwrites a deleted row, but not the stray copy that SQLite
+ * now and then leaves in a page's free space when it moves one.
+ */
+export async function scrubFile(sql: Sql): Promise<void> {
   await sql.query("VACUUM");
 }

@@ -1,23 +1,25 @@
 // Reads that fold many entries into a few figures.
-import { dayEdges, dayOf, daysTouched } from "../../data/days";
-import { timeOf, topicIdOf } from "../../data/entry";
+import { dayEdges, dayOf, daysTouched, spanOfDays } from "../../data/days";
+import { timeOf, timesOf, topicIdOf } from "../../data/entry";
 import { type DayRange, daysOf, filterOf, type Selection } from "../../data/range";
 import { createSummariser, type Summary } from "../../data/summary/summary";
 import type { Day, Instant, Span } from "../../data/types";
 import type { Sql } from "../../device/sql";
 import { countEntries, readEdgeEntry, scanEntries } from "./entries";
 
-/** "All" runs from the first chosen entry to today, or on to the last one if that is later. */
+/** "All" runs from the first chosen entry to today, or further if a clock was once set ahead. */
 async function readDays(sql: Sql, selection: Selection, today: Day): Promise<DayRange> {
   const chosen = daysOf(selection.range, today);
   if (chosen) return chosen;
+
   const filter = filterOf(selection, today);
-  const edges = [
-    await readEdgeEntry(sql, "oldest", filter),
-    await readEdgeEntry(sql, "newest", filter),
-  ];
-  const days = [today, ...edges.map((entry) => (entry ? dayOf(timeOf(entry)) : today))].sort();
-  return { first: days[0]!, last: days.at(-1)! };
+  const { from: now, to: tomorrow } = spanOfDays(today);
+  const oldest = await readEdgeEntry(sql, "oldest", filter);
+  let latest = now;
+  await scanEntries(sql, { ...filter, from: tomorrow }, { notes: false }, (page) => {
+    for (const { startAt, endAt } of page.map(timesOf)) latest = Math.max(latest, endAt ?? startAt);
+  });
+  return { first: dayOf(Math.min(now, oldest ? timeOf(oldest) : now)), last: dayOf(latest) };
 }
 
 /** The days that a selection covers, and how many entries it holds. */
@@ -50,9 +52,7 @@ export async function readTopicsByDay(sql: Sql, span: Span, now: Instant): Promi
   const days = edges.slice(1).map(() => new Set<string>());
   await scanEntries(sql, span, { notes: false }, (page) => {
     for (const entry of page) {
-      const times =
-        entry.type === "event" ? entry : { startAt: entry.measuredAt, endAt: entry.measuredAt };
-      const [first, last] = daysTouched(edges, times, now);
+      const [first, last] = daysTouched(edges, timesOf(entry), now);
       for (let day = first; day <= last; day++) days[day]!.add(topicIdOf(entry));
     }
   });

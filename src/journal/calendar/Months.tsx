@@ -44,8 +44,13 @@ export function Months(choice: DayChoice) {
         />
       </View>
       <SheetActions>
-        <Button grow label="First entry" disabled={!oldest} onPress={() => onChoose(firstDay)} />
-        <Button grow label="Today" onPress={() => onChoose(today)} />
+        <Button
+          oneOf={2}
+          label="First entry"
+          disabled={!oldest}
+          onPress={() => onChoose(firstDay)}
+        />
+        <Button oneOf={2} label="Today" onPress={() => onChoose(today)} />
       </SheetActions>
     </>
   );

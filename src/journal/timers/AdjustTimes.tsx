@@ -65,14 +65,8 @@ export function AdjustTimes({ event, clock, onDone }: Props) {
         lengths={STEPS}
         chosen={start.step}
         onChange={(step) => setStart({ at: event.startAt - (step ?? 0), step })}
-      >
-        <Button
-          grow
-          label="Pick"
-          aria-label="Pick the start"
-          onPress={() => startRow.current?.togglePicker()}
-        />
-      </LengthChips>
+        pick={{ label: "Pick the start", onPress: () => startRow.current?.togglePicker() }}
+      />
       <LengthChips
         heading={event.endAt === null ? "Already ended, how long ago" : "Ended earlier, by"}
         lengths={STEPS}
@@ -81,14 +75,8 @@ export function AdjustTimes({ event, clock, onDone }: Props) {
         onChange={(step) =>
           setEnd({ at: step ? (event.endAt ?? Date.now()) - step : event.endAt, step })
         }
-      >
-        <Button
-          grow
-          label="Pick"
-          aria-label="Pick the end"
-          onPress={() => endRow.current?.togglePicker()}
-        />
-      </LengthChips>
+        pick={{ label: "Pick the end", onPress: () => endRow.current?.togglePicker() }}
+      />
       <Group>
         <MomentRow
           ref={startRow}

@@ -87,19 +87,17 @@ export function RunningCard({ event, clock, compact, onAdjust, onRate }: Props) 
           <Notice title="Still running?" text="This has been going for more than three days." />
           <Row wrap>
             <Button
-              grow
+              oneOf={2}
               label="Still going"
               onPress={() => dispatch(longRunSnoozed({ id, at: Date.now() }))}
             />
-            <Button grow label="Ended earlier" onPress={adjust} />
+            <Button oneOf={2} label="Ended earlier" onPress={adjust} />
           </Row>
         </>
       )}
       <Row wrap>
-        {!overdue && <Button large grow label="Adjust times" onPress={adjust} />}
-        <Row style={styles.stop}>
-          <StopButton grow kindName={name} onPress={stop.run} />
-        </Row>
+        {!overdue && <Button large oneOf={2} label="Adjust times" onPress={adjust} />}
+        <StopButton oneOf={2} kindName={name} onPress={stop.run} />
       </Row>
       <InlineError message={stop.error} />
     </Card>
@@ -110,5 +108,4 @@ const styles = StyleSheet.create({
   compact: { paddingVertical: space.md, paddingRight: space.md },
   reading: { flexGrow: 100, flexBasis: 140 },
   compactActions: { flexGrow: 1, minWidth: 160 },
-  stop: { flexGrow: 1, minWidth: 124 },
 });

@@ -10,6 +10,7 @@ import type {
   ReadingFields,
 } from "../../data/types";
 import { deleteEvent, insertEvents, updateEvent } from "../../db/repositories/events";
+import { scrubFile } from "../../db/repositories/journal";
 import { deleteReading, insertReadings, updateReading } from "../../db/repositories/readings";
 import { hasFields } from "../../utils/changedFields";
 import { Refusal } from "../../utils/refusal";
@@ -93,8 +94,11 @@ export const editReading =
   };
 
 export const removeEntry =
-  ({ type, id }: Entry): Thunk =>
+  ({ type, id, notes, createdAt, updatedAt }: Entry): Thunk =>
   async (dispatch, _, { db }) => {
     await (type === "event" ? deleteEvent : deleteReading)(db, id);
     dispatch(entryRemoved({ id }));
+    // Scrubbing takes longer as the journal grows, so the screen doesn't wait and Undo needs none.
+    const everHadText = notes !== "" || updatedAt !== createdAt;
+    if (everHadText) scrubFile(db).catch(() => {});
   };

@@ -1,6 +1,6 @@
 import { NO_FLAGS, parseFlags } from "../../data/flags";
 import { readRunningEvents } from "../../db/repositories/events";
-import { eraseJournal, seedJournal, shrinkFile } from "../../db/repositories/journal";
+import { eraseJournal, seedJournal, scrubFile } from "../../db/repositories/journal";
 import { readKinds } from "../../db/repositories/kinds";
 import { readSettings } from "../../db/repositories/settings";
 import { upgradeSchema } from "../../db/upgrade";
@@ -45,6 +45,6 @@ export const eraseEverything =
     // First, so that "erased" is never said while a copy is left in the cache.
     await device.files.sweep(Infinity);
     await dispatch(rewriteJournal((sql) => eraseJournal(sql, device.locale().uses24HourClock)));
-    // The text is gone already, and the next launch cancels a reminder that is left over.
-    await Promise.allSettled([shrinkFile(db), device.reminders.schedule("off")]);
+    // Whole tables are overwritten already, and the next launch cancels a reminder that is left over.
+    await Promise.allSettled([scrubFile(db), device.reminders.schedule("off")]);
   };
