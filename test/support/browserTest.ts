@@ -24,7 +24,7 @@ function isOwnFile(request, origin) {
 export function watchForNoise(context, origin) {
   const noise = [];
   context.on("request", (request) => isOwnFile(request, origin) || noise.push(request.url()));
-  context.on("console", (message) => noise.push(message.text()));
+  context.on("console", (message) => noise.push(`${message.text()} ${message.location().url}`));
   context.on("weberror", (error) => noise.push(error.error().stack));
   context.pages().forEach((page) => page.on("websocket", (socket) => noise.push(socket.url())));
   return noise;
