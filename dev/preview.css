@@ -46,6 +46,11 @@ textarea {
   visibility: hidden;
 }
 
+/* Without a GPU, Chromium draws the sortable list's transparent shadow in black. */
+[style*="drop-shadow"] {
+  filter: none !important;
+}
+
 .phone {
   position: relative;
   display: flex;

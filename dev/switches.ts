@@ -6,7 +6,6 @@ export const switches = {
     failNextWrite: false,
     denyNotifications: false,
     screenReaderOn: false,
-    largeText: false,
     scheduledReminder: "off",
   },
 };

@@ -4,13 +4,12 @@ import { useAppDispatch } from "../../src/hooks/useStore";
 import { sampleJournal } from "../sampleJournal";
 import { setSwitches, useSwitches } from "../switches";
 import { exposeRemote, loadJournal } from "./remote";
-import { scaleText } from "./textSize";
+import { hasLargeText, setLargeText } from "./textSize";
 
 const SWITCHES = [
   ["failNextWrite", "Make the next write fail"],
   ["denyNotifications", "Deny notifications"],
   ["screenReaderOn", "Act as if a screen reader is on"],
-  ["largeText", "200% text"],
 ] as const;
 
 export function Panel() {
@@ -19,11 +18,6 @@ export function Panel() {
   const [status, setStatus] = useState("Replaces what is in this browser’s journal.");
 
   useEffect(() => exposeRemote(dispatch), [dispatch]);
-  useEffect(() => {
-    if (!switches.largeText) return;
-    scaleText(2);
-    return () => scaleText(1);
-  }, [switches.largeText]);
 
   function loadSample() {
     loadJournal(dispatch, JSON.stringify(sampleJournal(Date.now()))).then(
@@ -47,6 +41,14 @@ export function Panel() {
           {label}
         </label>
       ))}
+      <label>
+        <input
+          type="checkbox"
+          checked={hasLargeText}
+          onChange={() => setLargeText(!hasLargeText)}
+        />
+        200% text
+      </label>
       <p>Scheduled reminder: {switches.scheduledReminder}</p>
     </aside>
   );

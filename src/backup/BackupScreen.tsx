@@ -1,7 +1,7 @@
 import { Button } from "../components/base/Button";
 import { Card } from "../components/base/Card";
 import { Passage } from "../components/base/Passage";
-import { ProgressBar } from "../components/feedback/ProgressBar";
+import { JobProgress } from "../components/feedback/ProgressBar";
 import { BackButton } from "../components/frames/BackButton";
 import { Confirmation } from "../components/frames/Confirmation";
 import { Screen } from "../components/frames/Screen";
@@ -28,7 +28,7 @@ export function BackupScreen() {
       error={offer.isOpen ? undefined : job.error}
       actions={
         job.status && !offer.isOpen ? (
-          <ProgressBar {...job.status} onCancel={job.cancel} />
+          <JobProgress {...job.status} onCancel={job.cancel} />
         ) : (
           <>
             <BackButton />

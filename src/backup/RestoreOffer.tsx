@@ -4,7 +4,7 @@ import { Button } from "../components/base/Button";
 import { Group } from "../components/base/Group";
 import { FigureRow } from "../components/base/ListRow";
 import { Notice } from "../components/feedback/Notice";
-import { ProgressBar } from "../components/feedback/ProgressBar";
+import { JobProgress } from "../components/feedback/ProgressBar";
 import { SheetBody } from "../components/frames/Sheet";
 import { dayOf } from "../data/days";
 import { describeRange } from "../data/range";
@@ -52,7 +52,7 @@ export function RestoreOffer({ backup, entriesHere, job, onBackUp, onCancel, onR
   return (
     <SheetBody
       error={job.error}
-      actions={job.status ? <ProgressBar {...job.status} onCancel={job.cancel} /> : choice}
+      actions={job.status ? <JobProgress {...job.status} onCancel={job.cancel} /> : choice}
     >
       <Group>
         <FigureRow label="Entries" figure={formatCount(sizeOf(backup))} />

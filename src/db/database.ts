@@ -13,6 +13,7 @@ export const PRAGMAS = `
   PRAGMA secure_delete = ON;
   PRAGMA synchronous = FULL;
   PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -32000;
   PRAGMA busy_timeout = 5000;`;
 
 /** One connection, opened at first use, that serves one caller at a time in the order of asking. */

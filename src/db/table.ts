@@ -16,6 +16,7 @@ export function defineTable<T extends { id: string | number }>(
     SELECT ${columns.map((_, index) => `value ->> ${index}`).join(", ")} FROM json_each($rows)`;
 
   return {
+    columns,
     columnList,
 
     async insert(sql: Sql, records: readonly T[]): Promise<void> {

@@ -5,7 +5,7 @@ import { Button } from "../components/base/Button";
 import { Group } from "../components/base/Group";
 import { SectionHeading } from "../components/base/Label";
 import { Notice } from "../components/feedback/Notice";
-import { ProgressBar } from "../components/feedback/ProgressBar";
+import { JobProgress } from "../components/feedback/ProgressBar";
 import { RangeFields } from "../components/forms/RangeFields";
 import { Segments } from "../components/forms/Segments";
 import { ToggleRow } from "../components/forms/Toggle";
@@ -67,7 +67,7 @@ export function ExportScreen() {
       error={problem ?? job.error}
       actions={
         job.status ? (
-          <ProgressBar {...job.status} onCancel={job.cancel} />
+          <JobProgress {...job.status} onCancel={job.cancel} />
         ) : (
           <>
             <BackButton />

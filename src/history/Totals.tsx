@@ -1,5 +1,6 @@
 import { AppText } from "../components/base/AppText";
 import { Card } from "../components/base/Card";
+import { ProgressBar } from "../components/feedback/ProgressBar";
 import {
   formatLength,
   formatMeanSeverity,
@@ -8,12 +9,14 @@ import {
   ratedNote,
 } from "../data/summary/figureText";
 import type { Summary } from "../data/summary/summary";
+import { useAppSelector } from "../hooks/useStore";
 import { formatCount } from "../utils/counts";
 import { Figures } from "./Figures";
 
 const COUNTING = "…";
 
 export function Totals({ summary }: { summary: Summary | undefined }) {
+  const counted = useAppSelector((state) => state.filters.counted);
   const note = summary && partlyOutsideNote(summary);
   return (
     <Card raised role="group" aria-label="Totals" aria-busy={!summary}>
@@ -32,6 +35,7 @@ export function Totals({ summary }: { summary: Summary | undefined }) {
           },
         ]}
       />
+      {!summary && counted !== undefined && <ProgressBar label="Counting" fraction={counted} />}
       {note !== undefined && (
         <AppText as="caption" tone="muted">
           {note}

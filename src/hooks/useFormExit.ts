@@ -57,7 +57,7 @@ export function useFormExit<Problems extends object>(draft: Draft<Problems>) {
     finish,
     problems,
     hideProblems: () => setWasBlocked(false),
-    error: hasFields(problems) ? "Not saved yet. Check what is marked above." : error,
+    error: hasFields(problems) ? "Not saved. Check the fields above." : error,
     discarding,
     discard: () => navigation.dispatch(discarding.subject!),
   };

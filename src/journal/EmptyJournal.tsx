@@ -20,7 +20,7 @@ export function EmptyJournal({ day }: { day: Day | null }) {
   return (
     <Message
       title="No entries yet"
-      text={"Tap a kind above the moment it begins.\nEverything stays on this phone."}
+      text="Tap a kind above the moment it begins. Everything stays on this phone."
     >
       <Button
         large

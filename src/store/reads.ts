@@ -1,4 +1,4 @@
-import type { BaseQueryFn } from "@reduxjs/toolkit/query";
+import type { BaseQueryApi, BaseQueryFn } from "@reduxjs/toolkit/query";
 import { createApi } from "@reduxjs/toolkit/query/react";
 
 import { BLOOD_PRESSURE } from "../data/entry";
@@ -14,9 +14,10 @@ import { countKindUses } from "../db/repositories/kinds";
 import { readExtent, readSummary, readTopicsByDay } from "../db/repositories/summaries";
 import type { Sql } from "../device/sql";
 import type { Services } from "./services";
+import { summaryProgressed } from "./slices/filters";
 
-const runRead: BaseQueryFn<(sql: Sql, signal: AbortSignal) => Promise<unknown>> = (read, api) =>
-  read((api.extra as Services).db, api.signal).then(
+const runRead: BaseQueryFn<(sql: Sql, api: BaseQueryApi) => Promise<unknown>> = (read, api) =>
+  read((api.extra as Services).db, api).then(
     (data) => ({ data }),
     // A thrown error would be logged, and may quote journal text.
     () => ({ error: "unreadable" }),
@@ -36,10 +37,10 @@ export const reads = createApi({
   keepUnusedDataFor: 0,
   endpoints(build) {
     const read = <Result, Request = void>(
-      run: (sql: Sql, request: Request, signal: AbortSignal) => Promise<Result>,
+      run: (sql: Sql, request: Request, api: BaseQueryApi) => Promise<Result>,
     ) =>
       build.query<Result, Request>({
-        query: (request) => (sql, signal) => run(sql, request, signal),
+        query: (request) => (sql, api) => run(sql, request, api),
         providesTags: ["entries"],
       });
 
@@ -56,9 +57,10 @@ export const reads = createApi({
       extent: read((sql, { selection, today }: DatedSelection) =>
         readExtent(sql, selection, today),
       ),
-      summary: read((sql, { selection }: DatedSelection, signal) =>
-        readSummary(sql, selection, Date.now(), () => {
+      summary: read((sql, { selection }: DatedSelection, { signal, dispatch }) =>
+        readSummary(sql, selection, Date.now(), async (fraction) => {
           if (signal.aborted) throw new Error("No screen wants this summary any more");
+          dispatch(summaryProgressed(fraction));
         }),
       ),
     };

@@ -18,6 +18,7 @@ export const textRoles = {
   day: role(fonts.regular, 18, 24),
   timer: role(fonts.mono, 52, 60),
   numeral: role(fonts.mono, 32, 40),
+  seconds: role(fonts.mono, 24, 32),
   figure: role(fonts.mono, 20, 28),
   value: role(fonts.mono, 16, 24),
   time: role(fonts.mono, 13, 18),
@@ -39,6 +40,7 @@ export const GROWTH_LIMITS: Partial<Record<TextRole, number>> = {
   day: 1.4,
   timer: 1.1,
   numeral: 1.2,
+  seconds: 1.4,
   figure: 1.6,
   tick: 1.4,
 };

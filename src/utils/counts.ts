@@ -1,5 +1,6 @@
 export function formatCount(count: number): string {
-  return count.toLocaleString("en-GB");
+  // Intl is slow, on Android most of all, and every row's duration passes through here.
+  return count < 1000 ? String(count) : count.toLocaleString("en-GB");
 }
 
 /** "1 day", "2 days", "1,200 entries". */

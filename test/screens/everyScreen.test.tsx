@@ -4,8 +4,8 @@ import { act, screen } from "expo-router/testing-library";
 import { sampleJournal } from "../../dev/sampleJournal";
 import { NOW, renderApp, wait } from "../support/renderApp";
 
-// The router's test kit puts in Reanimated's mock, which lacks this.
-require("react-native-reanimated").isWorkletFunction = () => false;
+// The router's test kit puts in Reanimated's mock, which lacks what the sortable list needs.
+jest.dontMock("react-native-reanimated");
 
 test.each([
   ["/history", "41:47"],

@@ -48,7 +48,7 @@ export async function launch(device = createTestDevice()) {
     backUp: async (progress = unwatched) => withText((await dispatch(createBackup(progress))).file),
     export: async (format, selection, { notes = true, progress = unwatched } = {}) =>
       withText(await dispatch(exportJournal({ format, selection, notes }, progress))),
-    summary: (selection) => readSummary(db, selection, Date.now()),
+    summary: (selection) => readSummary(db, selection, Date.now(), unwatched),
     /** Every row as SQLite holds it, read without the app's code. */
     dump: () =>
       ["kinds", "events", "readings", "settings"].map((table) =>

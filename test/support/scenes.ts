@@ -44,7 +44,11 @@ const tab = (name) => (app) => app.tab(name);
 const radio = (name) => (app) => app.radio(name).click();
 const type = (text) => (app) => app.page.keyboard.type(text);
 const fill = (name, text) => (app) => app.field(name).fill(text);
-const firstRow = (kind) => (app) => app.rows(kind).first().click();
+const entryOf = (kind) => (app) => {
+  const { kinds, entries } = sample();
+  const kindId = kinds.find(({ name }) => name === kind)?.id;
+  return app.open(`/entry/${entries.find((entry) => entry.kindId === kindId).id}`);
+};
 const flip = (switches) => (app) => app.flip(switches);
 const shows = (words) => (app) => app.text(words).first().waitFor();
 const rated = (step) => async (app) => {
@@ -90,10 +94,10 @@ export const SCENES = {
   "new-reading": scene(sample, "Blood pressure", type("1288271")),
   "new-reading-error": scene(null, "Blood pressure", type("280"), "Save"),
   discard: scene(null, "Blood pressure", type("128"), "Close"),
-  "detail-event": scene(sample, firstRow("Migraine"), shows("4 hours 50 minutes")),
+  "detail-event": scene(sample, entryOf("Migraine"), shows("4 hours 50 minutes")),
   "detail-running": scene(longNames, (app) => app.timers.click(), /^Start, /),
-  "detail-reading": scene(sample, firstRow("Blood pressure"), shows("Systolic")),
-  "detail-delete": scene(sample, firstRow("Vertigo"), "Delete entry"),
+  "detail-reading": scene(sample, entryOf("Blood pressure"), shows("Systolic")),
+  "detail-delete": scene(sample, entryOf("Vertigo"), "Delete entry"),
   "detail-missing": (app) => app.open("/entry/gone"),
   history: scene(sample, tab("History"), shows("longest")),
   "history-pressure": scene(

@@ -25,6 +25,7 @@ const styles = StyleSheet.create((theme) => ({
     ...theme.text[role],
     color: theme.colors[tone],
     flexShrink: 1,
+    minWidth: 0,
     textAlign: centered ? "center" : undefined,
   }),
 }));

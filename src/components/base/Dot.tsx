@@ -1,7 +1,5 @@
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
-
 import { size } from "../../styles/tokens";
+import { Glyph } from "./Icon";
 
 interface Props {
   color: string;
@@ -9,17 +7,7 @@ interface Props {
   diameter?: number;
 }
 
-export function Dot({ color, hollow = false, diameter = size.dot }: Props) {
-  return <View style={styles.dot(color, hollow, diameter)} />;
+/** A glyph, not a styled view, so a row that scrolls in with another colour needs no new style. */
+export function Dot({ color, hollow, diameter = size.dot }: Props) {
+  return <Glyph name={hollow ? "ring" : "dot"} size={diameter} color={color} />;
 }
-
-const styles = StyleSheet.create({
-  dot: (color: string, hollow: boolean, diameter: number) => ({
-    width: diameter,
-    height: diameter,
-    borderRadius: diameter / 2,
-    borderWidth: hollow ? 2 : 0,
-    borderColor: color,
-    backgroundColor: hollow ? "transparent" : color,
-  }),
-});

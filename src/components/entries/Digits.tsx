@@ -10,7 +10,7 @@ import type { TextRole } from "../../styles/textRoles";
 import { AppText } from "../base/AppText";
 
 const SIZES = {
-  large: ["timer", "numeral"],
+  large: ["timer", "seconds"],
   compact: ["numeral", "value"],
 } satisfies Record<string, [TextRole, TextRole]>;
 
@@ -28,7 +28,7 @@ export function Digits({ ms, live, size = "large" }: Props) {
   return (
     <View accessible role={live ? "timer" : "img"} aria-label={spoken} style={styles.digits}>
       <AppText as={SIZES[size][0]}>{whole}</AppText>
-      <AppText as={live ? SIZES[size][1] : "figure"} tone="muted">
+      <AppText as={SIZES[size][1]} tone="muted">
         {seconds}
       </AppText>
     </View>

@@ -1,34 +1,23 @@
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
+import { useUnistyles } from "react-native-unistyles";
 
 import { BOUNDS } from "../../data/fieldRules";
 import { space } from "../../styles/tokens";
 import { AppText } from "../base/AppText";
-import { Icon } from "../base/Icon";
+import { Glyph } from "../base/Icon";
 import { Row } from "../base/Row";
 
-// The "meter" glyph is ten bars, each in a cell this wide. Two glyphs cost less than ten views a row.
-const [HEIGHT, CELL] = [12, 5];
-
+/** One glyph of ten layers, which costs a row less than ten views would. */
 export function SeverityMeter({ severity, color }: { severity: number; color: string }) {
+  const { theme } = useUnistyles();
+  const bars = Array.from({ length: BOUNDS.severity.max }, (_, bar) =>
+    bar < severity ? color : theme.colors.track,
+  );
   return (
     <Row gap={space.xs}>
-      <View style={styles.bars(BOUNDS.severity.max)}>
-        <Icon name="meter" size={HEIGHT} tone="track" />
-      </View>
-      <View style={[styles.bars(severity), styles.lit]}>
-        <View style={styles.bars(BOUNDS.severity.max)}>
-          <Icon name="meter" size={HEIGHT} color={color} />
-        </View>
-      </View>
+      <Glyph name="meter" size={12} color={bars} />
       <AppText as="time" tone="muted">
         {severity}
       </AppText>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  bars: (count: number) => ({ width: count * CELL, height: HEIGHT }),
-  lit: { position: "absolute", overflow: "hidden" },
-});

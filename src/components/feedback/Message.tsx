@@ -31,12 +31,12 @@ export function Message({ title, text, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  message: { gap: space.md, paddingTop: 56 },
+const styles = StyleSheet.create((_, rt) => ({
+  message: { gap: space.md, paddingTop: rt.screen.height < 720 ? 0 : 56 },
   words: {
     alignItems: "center",
     gap: space.sm,
     paddingBottom: space.md,
     paddingHorizontal: space.md,
   },
-});
+}));

@@ -27,10 +27,10 @@ export interface KindSummary extends EventTotals {
   longestMs: number | null;
   msByPeriod: number[];
   entriesByPeriod: number[];
-  worstByDay: number[];
+  worstByDay: Int8Array;
 }
 
-export function countDays(worstByDay: number[]): number {
+export function countDays(worstByDay: Int8Array): number {
   return worstByDay.filter((worst) => worst !== NO_ENTRY).length;
 }
 
@@ -39,7 +39,7 @@ export function createKindTally(kindId: string, edges: Instant[], now: Instant) 
   const dayCount = edges.length - 1;
   const msByDay = new Float64Array(dayCount);
   const entriesByDay = new Float64Array(dayCount);
-  const worst = new Int8Array(dayCount).fill(NO_ENTRY);
+  const worstByDay = new Int8Array(dayCount).fill(NO_ENTRY);
   const lengths: number[] = [];
   const totals = { entries: 0, ongoing: 0, partlyOutside: 0, rated: 0, severitySum: 0 };
 
@@ -57,7 +57,7 @@ export function createKindTally(kindId: string, edges: Instant[], now: Instant) 
     const [first, last] = daysTouched(edges, event, now);
     entriesByDay[first]!++;
     for (let day = first; day <= last; day++) {
-      worst[day] = Math.max(worst[day]!, severity ?? UNRATED);
+      worstByDay[day] = Math.max(worstByDay[day]!, severity ?? UNRATED);
       if (endAt === null) continue;
       msByDay[day]! += Math.min(endAt, edges[day + 1]!) - Math.max(startAt, edges[day]!);
     }
@@ -67,7 +67,6 @@ export function createKindTally(kindId: string, edges: Instant[], now: Instant) 
     const byPeriod = (byDay: Float64Array) =>
       periods.map(({ start, end }) => sum(byDay.subarray(start, end)));
     const msByPeriod = byPeriod(msByDay);
-    const worstByDay = Array.from(worst);
     return {
       ...totals,
       kindId,

@@ -1,61 +1,42 @@
 // Events and readings read together, as one list.
 import { timeOf } from "../../data/entry";
-import type { Entry, EntryFilter, EventEntry, Instant, Reading } from "../../data/types";
-import type { Sql } from "../../device/sql";
+import type { Entry, EntryFilter, Instant } from "../../data/types";
+import type { Sql, SqlParams } from "../../device/sql";
 import { type EntrySource, entrySources, rowsOf } from "../entrySources";
+import { EVENT_COLUMNS } from "./events";
+import { READING_COLUMNS } from "./readings";
 
-type MixedRow = { at: Instant } & Omit<EventEntry, "type" | "startAt"> &
-  Omit<Reading, "type" | "measuredAt">;
-
-const SHARED_COLUMNS = "id, utcOffsetMin, createdAt, updatedAt";
-const OWN_COLUMNS = {
-  events: `kindId, endAt, severity,
-    NULL AS systolic, NULL AS diastolic, NULL AS pulse, NULL AS arm, NULL AS position`,
-  readings: `NULL AS kindId, NULL AS endAt, NULL AS severity,
-    systolic, diastolic, pulse, arm, position`,
+const SHAPES = {
+  events: { type: "event", columns: EVENT_COLUMNS },
+  readings: { type: "reading", columns: READING_COLUMNS },
 };
 
-function selectEntries(sources: EntrySource[], notes = true): string {
-  return sources
-    .map((source) => {
-      const columns = `${source.time} AS at, ${SHARED_COLUMNS}, ${OWN_COLUMNS[source.table]}`;
-      return `SELECT ${columns}, ${notes ? "notes" : "'' AS notes"} ${rowsOf(source)}`;
-    })
-    .join(" UNION ALL ");
+function entryJson({ table }: EntrySource, notes: boolean): string {
+  const { type, columns } = SHAPES[table];
+  const fields = columns.map(
+    (column) => `'${column}', ${column === "notes" && !notes ? "''" : column}`,
+  );
+  return `json_object('type', '${type}', ${fields.join(", ")})`;
 }
 
-function toEntry(row: MixedRow): Entry {
-  const { at, id, notes, utcOffsetMin, createdAt, updatedAt } = row;
-  if (row.kindId) {
-    const { kindId, endAt, severity } = row;
-    return {
-      type: "event",
-      id,
-      kindId,
-      startAt: at,
-      endAt,
-      severity,
-      notes,
-      utcOffsetMin,
-      createdAt,
-      updatedAt,
-    };
-  }
-  const { systolic, diastolic, pulse, arm, position } = row;
-  return {
-    type: "reading",
-    id,
-    measuredAt: at,
-    systolic,
-    diastolic,
-    pulse,
-    arm,
-    position,
-    notes,
-    utcOffsetMin,
-    createdAt,
-    updatedAt,
-  };
+/** SQLite writes the entries as one JSON text, which crosses to JavaScript far faster than rows do. */
+async function selectEntries(
+  sql: Sql,
+  sources: EntrySource[],
+  params: SqlParams,
+  { order, limit, notes = true }: Omit<PageRequest, "after">,
+): Promise<Entry[]> {
+  const inOrder = order === "newest" ? "ORDER BY at DESC, id DESC" : "ORDER BY at, id";
+  const selects = sources.map(
+    (source) =>
+      `SELECT ${source.time} AS at, id, ${entryJson(source, notes)} AS json ${rowsOf(source)}`,
+  );
+  const [row] = await sql.query<{ list: string | null }>(
+    `SELECT group_concat(json ${inOrder}) AS list
+     FROM (${selects.join(" UNION ALL ")} ${inOrder} LIMIT $limit)`,
+    { ...params, $limit: limit },
+  );
+  return JSON.parse(`[${row!.list ?? ""}]`);
 }
 
 interface PageRequest {
@@ -78,19 +59,15 @@ function pastCursor(source: EntrySource, order: PageRequest["order"]): EntrySour
   };
 }
 
-export async function readEntryPage(
+export function readEntryPage(
   sql: Sql,
   filter: EntryFilter,
-  { order, limit, after, notes }: PageRequest,
+  { after, ...page }: PageRequest,
 ): Promise<Entry[]> {
   const { sources, params } = entrySources(filter);
-  const direction = order === "newest" ? "DESC" : "ASC";
-  const rows = await sql.query<MixedRow>(
-    `${selectEntries(after ? sources.map((source) => pastCursor(source, order)) : sources, notes)}
-     ORDER BY at ${direction}, id ${direction} LIMIT $limit`,
-    { ...params, ...(after && { $at: timeOf(after), $id: after.id }), $limit: limit },
-  );
-  return rows.map(toEntry);
+  if (!after) return selectEntries(sql, sources, params, page);
+  const remaining = sources.map((source) => pastCursor(source, page.order));
+  return selectEntries(sql, remaining, { ...params, $at: timeOf(after), $id: after.id }, page);
 }
 
 /** Null when there is no such entry, or the filter leaves it out. */
@@ -101,8 +78,13 @@ export async function readEntry(sql: Sql, id: string, filter: EntryFilter = {}) 
     from: source.table,
     conditions: ["id = $id", ...source.conditions],
   }));
-  const [row] = await sql.query<MixedRow>(selectEntries(byId), { ...params, $id: id });
-  return row ? toEntry(row) : null;
+  const [entry] = await selectEntries(
+    sql,
+    byId,
+    { ...params, $id: id },
+    { order: "oldest", limit: 1 },
+  );
+  return entry ?? null;
 }
 
 export async function countEntries(sql: Sql, filter: EntryFilter = {}): Promise<number> {

@@ -18,6 +18,7 @@ const events = defineTable<EventRecord>("events", [
 
 const toEvent = (row: EventRecord): EventEntry => ({ type: "event", ...row });
 
+export const EVENT_COLUMNS = events.columns;
 export const insertEvents = events.insert;
 export const deleteEvent = events.remove;
 

@@ -18,6 +18,7 @@ const readings = defineTable<ReadingRecord>("readings", [
   "updatedAt",
 ]);
 
+export const READING_COLUMNS = readings.columns;
 export const insertReadings = readings.insert;
 export const deleteReading = readings.remove;
 

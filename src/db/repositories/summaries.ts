@@ -5,6 +5,7 @@ import { type DayRange, daysOf, filterOf, type Selection } from "../../data/rang
 import { createSummariser, type Summary } from "../../data/summary/summary";
 import type { Day, Instant, Span } from "../../data/types";
 import type { Sql } from "../../device/sql";
+import type { Progress } from "../../utils/progress";
 import { countEntries, readEdgeEntry, scanEntries } from "./entries";
 
 /** "All" runs from the first chosen entry to today, or further if a clock was once set ahead. */
@@ -30,18 +31,18 @@ export async function readExtent(sql: Sql, selection: Selection, today: Day) {
   };
 }
 
-/** `betweenPages` can throw to give up. */
 export async function readSummary(
   sql: Sql,
   selection: Selection,
   now: Instant,
-  betweenPages?: () => void,
+  progress: Progress,
 ): Promise<Summary> {
   const today = dayOf(now);
-  const summariser = createSummariser(await readDays(sql, selection, today), now);
-  await scanEntries(sql, filterOf(selection, today), { notes: false }, (page) => {
-    betweenPages?.();
+  const { days, count } = await readExtent(sql, selection, today);
+  const summariser = createSummariser(days, now);
+  await scanEntries(sql, filterOf(selection, today), { notes: false }, (page, soFar) => {
     summariser.add(page);
+    return progress(soFar / count);
   });
   return summariser.finish();
 }

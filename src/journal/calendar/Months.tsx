@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { extent } from "d3-array";
 import { View } from "react-native";
 
 import { Button } from "../../components/base/Button";
@@ -28,7 +29,8 @@ export function Months(choice: DayChoice) {
 
   const firstDay = oldest ? dayOf(timeOf(oldest)) : today;
   const lastMonth = shiftDay(monthOf(today), -1);
-  const months = monthsBetween(firstDay < lastMonth ? firstDay : lastMonth, today);
+  const [from, to] = extent([firstDay, lastMonth, chosen, today]);
+  const months = monthsBetween(from!, to!);
 
   return (
     <>
@@ -36,7 +38,7 @@ export function Months(choice: DayChoice) {
         <FlashList
           data={months}
           keyExtractor={(month) => month}
-          initialScrollIndex={Math.max(0, months.indexOf(monthOf(chosen)))}
+          initialScrollIndex={months.indexOf(monthOf(chosen))}
           drawDistance={100}
           renderItem={({ item }) => (
             <MonthCard month={item} firstWeekday={firstWeekday} {...choice} />

@@ -45,7 +45,7 @@ export function RunningCard({ event, clock, compact, onAdjust, onRate }: Props) 
     return (
       <Card raised style={styles.compact}>
         <Row wrap>
-          <Tappable onPress={openDetail} style={styles.reading}>
+          <Tappable onPress={openDetail} style={[styles.digits, styles.compactDigits]}>
             <Label text={name} color={color} />
             <LiveDigits startAt={startAt} size="compact" />
           </Tappable>
@@ -71,12 +71,13 @@ export function RunningCard({ event, clock, compact, onAdjust, onRate }: Props) 
         color={color}
         aside={`since ${formatTimeFrom(clock.today, startAt, clock.clock24h)}`}
       />
-      <Row wrap spread>
-        <Tappable accessibilityHint={`Opens ${name}`} onPress={openDetail}>
+      <Row wrap>
+        <Tappable accessibilityHint={`Opens ${name}`} onPress={openDetail} style={styles.digits}>
           <LiveDigits startAt={startAt} />
         </Tappable>
         {!overdue && (
           <Button
+            oneOf={severity === null ? 4 : 3}
             label={severity === null ? "Rate" : `Severity ${severity}`}
             onPress={() => onRate(event)}
           />
@@ -104,8 +105,10 @@ export function RunningCard({ event, clock, compact, onAdjust, onRate }: Props) 
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme, rt) => ({
   compact: { paddingVertical: space.md, paddingRight: space.md },
-  reading: { flexGrow: 100, flexBasis: 140 },
-  compactActions: { flexGrow: 1, minWidth: 160 },
-});
+  // The digits take the spare room. What wraps onto a line of its own fills that line.
+  digits: { flexGrow: 100 },
+  compactDigits: { flexBasis: 9 * theme.text.value.fontSize * rt.fontScale },
+  compactActions: { flexGrow: 1, minWidth: 156 },
+}));

@@ -8,6 +8,8 @@ interface FiltersState {
   /** The day that Home's list begins at, or null for today. */
   homeDay: Day | null;
   history: Selection;
+  /** How much of that selection has been counted, while a long count is under way. */
+  counted?: number;
 }
 
 const initialState: FiltersState = { homeDay: null, history: { range: "30" } };
@@ -21,6 +23,10 @@ export const filters = createSlice({
     },
     historyFiltered(state, { payload }: PayloadAction<Partial<Selection>>) {
       Object.assign(state.history, payload);
+      state.counted = undefined;
+    },
+    summaryProgressed(state, { payload: fraction }: PayloadAction<number>) {
+      state.counted = fraction < 1 ? fraction : undefined;
     },
     historyFiltersCleared(state) {
       state.history = { range: "all" };
@@ -38,4 +44,5 @@ export const filters = createSlice({
       }),
 });
 
-export const { homeDayChosen, historyFiltered, historyFiltersCleared } = filters.actions;
+export const { homeDayChosen, historyFiltered, historyFiltersCleared, summaryProgressed } =
+  filters.actions;
