@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { useWindowDimensions, View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
+import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { AppText } from "../components/base/AppText";
 import { Button } from "../components/base/Button";
@@ -19,7 +19,8 @@ export const TABS = [
   { route: "settings", label: "Settings", icon: "cog-6-tooth", Action: null },
 ] as const;
 
-const ROOM_FOR_A_LABEL = 370;
+// The narrowest screen that fits a labelled button beside the tabs, in multiples of its text size.
+const ROOM_FOR_A_LABEL = 25;
 
 function NewEntryButton() {
   return (
@@ -34,12 +35,13 @@ function NewEntryButton() {
 
 function ExportButton() {
   const { width, fontScale } = useWindowDimensions();
+  const { theme } = useUnistyles();
   const button = {
     look: "primary",
     label: "Export",
     onPress: () => router.navigate("/export"),
   } as const;
-  return width / fontScale < ROOM_FOR_A_LABEL ? (
+  return width / (theme.text.button.fontSize * fontScale) < ROOM_FOR_A_LABEL ? (
     <RoundButton icon="arrow-up-tray" {...button} />
   ) : (
     <Button large {...button} />

@@ -35,7 +35,7 @@ function fiveTimers() {
 function scene(journal, ...steps) {
   return async (app) => {
     if (journal) await app.load(journal());
-    if (journal?.().entries.length >= 20) await app.tap("Not now");
+    if (journal?.().entries.length >= 20) await app.button("Not now").dispatchEvent("click");
     for (const step of steps) await (typeof step === "function" ? step(app) : app.tap(step));
   };
 }

@@ -77,6 +77,9 @@ const styles = StyleSheet.create((theme) => ({
   }),
   large: { minHeight: size.action, paddingHorizontal: space.xl },
   // A little under its share, to leave room for the gaps.
-  share: (oneOf: number) => ({ minWidth: `${100 / oneOf - 3}%`, paddingHorizontal: 3 }),
+  share: (oneOf: number) => ({
+    minWidth: `${100 / oneOf - 3}%`,
+    paddingHorizontal: space.lg / oneOf,
+  }),
   grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
 }));

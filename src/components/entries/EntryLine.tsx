@@ -51,7 +51,9 @@ export const EntryLine = memo(function EntryLine({
               <Dot color={topic.color} />
               <AppText as="name">{topic.name}</AppText>
             </Row>
-            <AppText as="value">{mainFigure(entry)}</AppText>
+            <AppText as="value" style={styles.figure}>
+              {mainFigure(entry)}
+            </AppText>
           </Row>
           <Row wrap spread style={styles.indented}>
             <AppText as="time" tone="muted">
@@ -88,5 +90,6 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomRightRadius: last ? radius.card : 0,
     backgroundColor: theme.colors.card,
   }),
+  figure: { marginLeft: "auto" },
   indented: { paddingLeft: size.dot + space.sm },
 }));
