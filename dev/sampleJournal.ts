@@ -6,7 +6,7 @@ import { dayOf, shiftDay } from "../src/data/days";
 import type { Instant } from "../src/data/types";
 import { buildJournal } from "./journalBuilder";
 
-type Episode = [
+type SampleEvent = [
   daysAgo: number,
   time: string,
   length: number,
@@ -14,7 +14,7 @@ type Episode = [
   notes?: string,
 ];
 
-const EPISODES: Record<string, Episode[]> = {
+const EVENTS: Record<string, SampleEvent[]> = {
   Migraine: [
     [3, "23:10", 290 * MINUTE, 8, "Aura first, then left temple.\nSlept badly the night before."],
     [11, "14:00", 960 * MINUTE, 9, "Could not work. Dark room all day."],
@@ -54,8 +54,8 @@ export function sampleJournal(now: Instant) {
   const at = (daysAgo: number, time: string) =>
     dayjs(`${shiftDay(dayOf(now), -daysAgo)} ${time}`).valueOf();
 
-  for (const [kind, episodes] of Object.entries(EPISODES)) {
-    for (const [daysAgo, time, length, severity, notes = ""] of episodes) {
+  for (const [kind, events] of Object.entries(EVENTS)) {
+    for (const [daysAgo, time, length, severity, notes = ""] of events) {
       const start = at(daysAgo, time);
       journal.event(kind, start, length, { severity, notes });
       if (kind === "Migraine")

@@ -4,7 +4,8 @@ import { Button } from "../../src/components/base/Button";
 import { Group } from "../../src/components/base/Group";
 import { Icon } from "../../src/components/base/Icon";
 import { ListRow } from "../../src/components/base/ListRow";
-import { Sheet, SheetBody } from "../../src/components/frames/Sheet";
+import { Sheet } from "../../src/components/frames/Sheet";
+import { SheetBody } from "../../src/components/frames/SheetBody";
 import type { CachedFile } from "../../src/device/files";
 import { useSheet } from "../../src/hooks/useSheet";
 import { download, shareSheet } from "./files";
@@ -42,7 +43,7 @@ export function ShareDialog() {
           <ListRow
             label={file.name}
             detail={DESCRIPTIONS[file.type]}
-            before={<Icon name="document-text" size={28} />}
+            before={<Icon name="arrow-up-tray" />}
           />
         </Group>
         {file.type === "pdf" && (

@@ -17,6 +17,11 @@ function cache(parts: BlobPart[], name: string, type: FileType): CachedFile {
   return { uri, name, type };
 }
 
+function forget(uri: string) {
+  URL.revokeObjectURL(uri);
+  cachedAt.delete(uri);
+}
+
 export function download({ uri, name }: CachedFile) {
   Object.assign(document.createElement("a"), { href: uri, download: name }).click();
 }
@@ -46,11 +51,10 @@ export const files: Files = {
   },
   // The folder is always Downloads.
   pickFolder: async () => ({ save: async (file) => download(file) }),
+  remove: async ({ uri }) => forget(uri),
   async sweep(before) {
     for (const [uri, at] of cachedAt) {
-      if (at >= before) continue;
-      URL.revokeObjectURL(uri);
-      cachedAt.delete(uri);
+      if (at < before) forget(uri);
     }
   },
 };

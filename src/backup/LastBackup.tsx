@@ -23,13 +23,16 @@ function describeUnsaved(count: number | undefined, everSaved: boolean): string 
 
 export function LastBackup({ entriesHere }: { entriesHere: number | undefined }) {
   const at = useAppSelector((state) => selectSettings(state).lastBackupAt);
+  const restored = useAppSelector((state) => state.flags.restoredSinceBackup);
   const { currentData: changed } = useChangedSinceQuery(at ?? skipToken);
   return (
     <View accessible style={styles.words}>
       <Label text="Last backup" />
       <AppText as="title">{at === null ? "Never" : formatDate(dayOf(at))}</AppText>
       <AppText as="small" tone="muted">
-        {describeUnsaved(at === null ? entriesHere : changed, at !== null)}
+        {at !== null && restored
+          ? "The journal has been restored since."
+          : describeUnsaved(at === null ? entriesHere : changed, at !== null)}
       </AppText>
     </View>
   );

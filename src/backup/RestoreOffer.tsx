@@ -5,7 +5,7 @@ import { Group } from "../components/base/Group";
 import { FigureRow } from "../components/base/ListRow";
 import { Notice } from "../components/feedback/Notice";
 import { JobProgress } from "../components/feedback/ProgressBar";
-import { SheetBody } from "../components/frames/Sheet";
+import { SheetBody } from "../components/frames/SheetBody";
 import { dayOf } from "../data/days";
 import { describeRange } from "../data/range";
 import type { Job } from "../hooks/useJob";

@@ -22,8 +22,8 @@ export interface Backup {
 // The library's own messages quote the value, which may be a page of someone's notes.
 const CHECKING: v.Config<v.BaseIssue<unknown>> = {
   abortEarly: true,
-  message: ({ input }) =>
-    input === undefined ? "It is missing." : "It has a value that isn’t allowed.",
+  message: ({ input, expected }) =>
+    input === undefined ? "It is missing." : `It should be ${expected ?? "a whole number"}.`,
 };
 
 function refusalFor(place: string, [issue]: [v.BaseIssue<unknown>, ...unknown[]]) {

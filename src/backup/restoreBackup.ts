@@ -1,6 +1,7 @@
 import { max } from "d3-array";
 
 import { builtInKinds } from "../data/builtInKinds";
+import { NO_FLAGS } from "../data/flags";
 import { nameKey } from "../data/kindNames";
 import type { EventKind } from "../data/types";
 import { BULK_PAGE } from "../db/repositories/entries";
@@ -13,6 +14,8 @@ import { rewriteJournal } from "../store/writes/journal";
 import { inGroupsOf } from "../utils/inGroupsOf";
 import type { Progress } from "../utils/progress";
 import type { Backup } from "./readBackup";
+
+const RESTORED = { ...NO_FLAGS, restoredSinceBackup: true };
 
 export function sizeOf({ events, readings }: Backup): number {
   return events.length + readings.length;
@@ -43,4 +46,4 @@ export const restoreBackup = (backup: Backup, progress: Progress) =>
     await insertKinds(sql, [...backup.kinds, ...missingBuiltIns(backup.kinds)]);
     await insertAll(backup.events, insertEvents);
     await insertAll(backup.readings, insertReadings);
-  });
+  }, RESTORED);

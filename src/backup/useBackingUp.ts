@@ -3,6 +3,7 @@ import { useDevice } from "../hooks/useDevice";
 import type { Job } from "../hooks/useJob";
 import { useSheet } from "../hooks/useSheet";
 import { useAppDispatch } from "../hooks/useStore";
+import { flagsSet } from "../store/slices/flags";
 import { editSettings } from "../store/writes/settings";
 import { createBackup } from "./createBackup";
 
@@ -24,13 +25,13 @@ export function useBackingUp(job: Job) {
 
   async function noteSaved(lastBackupAt: Instant) {
     await dispatch(editSettings({ lastBackupAt }));
+    dispatch(flagsSet({ restoredSinceBackup: false }));
     return "Backup saved";
   }
 
   const share = () =>
     job.run(BACKING_UP, async (progress) => {
       const { file, at } = await dispatch(createBackup(progress));
-      await progress(1);
       await files.share(file);
       // The share sheet doesn't say whether it was cancelled.
       question.open(at);

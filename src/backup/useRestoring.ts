@@ -28,7 +28,9 @@ export function useRestoring(job: Job) {
       if (file) offer.open(await readBackup(file, progress).finally(file.release));
     });
 
+  // A tap can land while the sheet slides away after Cancel.
   const replaceAll = (backup: Backup) =>
+    offer.isOpen &&
     job.run(RESTORING, async (progress) => {
       await dispatch(restoreBackup(backup, progress));
       offer.close();

@@ -8,7 +8,7 @@ import type { Entry, EventTimes } from "./types";
 
 const PREVIEW_CHARACTERS = 160;
 
-export function quickEntryNews({ endAt }: EventTimes, name: string): string {
+export function newEventNews({ endAt }: EventTimes, name: string): string {
   return `${name} ${endAt === null ? "started" : "logged"}`;
 }
 

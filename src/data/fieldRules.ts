@@ -4,7 +4,7 @@ import * as v from "valibot";
 import { formatCount } from "../utils/counts";
 import { cleanText, countCharacters } from "./text";
 
-export interface Bounds {
+interface Bounds {
   min: number;
   max: number;
 }

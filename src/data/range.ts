@@ -10,7 +10,7 @@ export interface DayRange {
 }
 
 export const PRESETS = ["7", "30", "90", "all"] as const;
-export type Preset = (typeof PRESETS)[number];
+type Preset = (typeof PRESETS)[number];
 
 /** A preset stays a preset, so that it moves on with the calendar. */
 export type RangeChoice = Preset | DayRange;

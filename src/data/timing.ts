@@ -1,4 +1,5 @@
 import { HOUR, MINUTE, SECOND } from "../constants/time";
+import { utcOffsetAt } from "./days";
 import { instantProblem, timeOrderProblem } from "./fieldRules";
 import type { EventEntry, EventTimes, Instant } from "./types";
 
@@ -33,7 +34,7 @@ export function resumableUntil(event: EventEntry, running: EventEntry[]): Instan
 
 // Rounded in epoch time: calendar setters can move a time that lies in a repeated hour.
 const toMinute = (at: Instant) => Math.floor(at / MINUTE) * MINUTE;
-const minuteOnTheWall = (at: Instant) => toMinute(at) - new Date(at).getTimezoneOffset() * MINUTE;
+const minuteOnTheWall = (at: Instant) => toMinute(at) + utcOffsetAt(at) * MINUTE;
 
 /**
  * Pickers know neither seconds nor which of two repeated hours is meant, so confirming the
@@ -56,7 +57,7 @@ export function enteredTimeProblem(changedTo: Instant | null | undefined, now: I
     : instantProblem(changedTo);
 }
 
-export type TimeProblems = Partial<Record<keyof EventTimes, string>>;
+type TimeProblems = Partial<Record<keyof EventTimes, string>>;
 
 export function timeProblems(
   times: EventTimes,

@@ -7,7 +7,7 @@ import type { Reminders } from "./reminders";
 import type { ScreenReader } from "./screenReader";
 import type { SqlConnection } from "./sql";
 
-/** One small text kept outside the journal, for things that may be lost without harm. */
+/** One small text kept outside the journal. */
 export interface FlagStorage {
   read(): Promise<string | null>;
   write(text: string): Promise<void>;
@@ -23,7 +23,6 @@ export interface Device {
   reminders: Reminders;
   datePicker: DatePicker;
   screenReader: ScreenReader;
-  /** As the phone is set at this moment. */
   locale(): Locale;
   newId(): string;
   /** A light tap. */

@@ -23,7 +23,7 @@ export interface PickedFile {
   release(): Promise<void>;
 }
 
-export interface PickedFolder {
+interface PickedFolder {
   /** Resolves once the copy in the folder has been read back whole. */
   save(file: CachedFile): Promise<void>;
 }
@@ -36,6 +36,7 @@ export interface Files {
   pickFile(): Promise<PickedFile | null>;
   /** Null when the user cancels. */
   pickFolder(): Promise<PickedFolder | null>;
+  remove(file: CachedFile): Promise<void>;
   /** Deletes the cached exports, backups and stray copies last written before an instant. */
   sweep(before: number): Promise<void>;
 }

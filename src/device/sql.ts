@@ -1,4 +1,4 @@
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 /** Values for a statement's `$name` parameters, keyed with the `$`. */
 export type SqlParams = Record<`$${string}`, SqlValue>;

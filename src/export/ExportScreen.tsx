@@ -26,6 +26,7 @@ import { paperFor } from "./paper";
 
 const EXPORTING = {
   label: "Making your file",
+  canHang: true,
   failure:
     "The file couldn’t be made or shared. Check that the phone has free space and try again.",
 };
@@ -55,7 +56,6 @@ export function ExportScreen() {
   const generate = () =>
     job.run(EXPORTING, async (progress) => {
       const file = await dispatch(exportJournal({ selection, notes, format }, progress));
-      await progress(1);
       await device.files.share(file);
       // The file is out. Failing to remember its range is not worth an error.
       if (typeof range === "string")

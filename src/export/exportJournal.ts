@@ -87,7 +87,13 @@ const exportPdf =
       await readPages(report.add);
       return { name, html: report.finish() };
     });
-    return device.printer.toPdf({ ...paper, ...job });
+    const file = await device.printer.toPdf({ ...paper, ...job });
+    // Printing can't be stopped, so a report that was cancelled meanwhile is deleted here.
+    await progress(1).catch(async (cancellation) => {
+      await device.files.remove(file);
+      throw cancellation;
+    });
+    return file;
   };
 
 /** Reads in one transaction, so a file never mixes two states of the journal. */

@@ -20,7 +20,6 @@ export function ChartView({ color, draw }: { color: string; draw: (plot: Plot) =
   return (
     <View accessible role="img" aria-label={spoken}>
       <Row aria-hidden>
-        {" "}
         <View
           style={styles.plot}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}

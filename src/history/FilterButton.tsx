@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 
 import { Button } from "../components/base/Button";
 import { Icon } from "../components/base/Icon";
-import { Sheet, SheetBody } from "../components/frames/Sheet";
+import { Sheet } from "../components/frames/Sheet";
+import { SheetBody } from "../components/frames/SheetBody";
 import { useSheet } from "../hooks/useSheet";
 
 interface Props {

@@ -2,7 +2,8 @@ import { useState } from "react";
 
 import { Button } from "../components/base/Button";
 import { RangeFields } from "../components/forms/RangeFields";
-import { Sheet, SheetBody } from "../components/frames/Sheet";
+import { Sheet } from "../components/frames/Sheet";
+import { SheetBody } from "../components/frames/SheetBody";
 import { TitleCapsule } from "../components/frames/TitleCapsule";
 import { describeRange, type RangeChoice, type Selection } from "../data/range";
 import type { Clock } from "../data/timeText";

@@ -16,7 +16,7 @@ import { Figures } from "./Figures";
 const COUNTING = "…";
 
 export function Totals({ summary }: { summary: Summary | undefined }) {
-  const counted = useAppSelector((state) => state.filters.counted);
+  const counted = useAppSelector((state) => state.counting);
   const note = summary && partlyOutsideNote(summary);
   return (
     <Card raised role="group" aria-label="Totals" aria-busy={!summary}>
@@ -35,7 +35,7 @@ export function Totals({ summary }: { summary: Summary | undefined }) {
           },
         ]}
       />
-      {!summary && counted !== undefined && <ProgressBar label="Counting" fraction={counted} />}
+      {!summary && counted !== null && <ProgressBar label="Counting" fraction={counted} />}
       {note !== undefined && (
         <AppText as="caption" tone="muted">
           {note}

@@ -1,7 +1,8 @@
 import { useNavigation } from "expo-router";
-import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef, useState } from "react";
 
+import { acknowledge } from "../device/acknowledge";
 import { hasFields } from "../utils/changedFields";
 import { useAttempt } from "./useAttempt";
 import { useDevice } from "./useDevice";
@@ -24,24 +25,24 @@ export function useFormExit<Problems extends object>(draft: Draft<Problems>) {
   const navigation = useNavigation();
   const device = useDevice();
   const { attempt, error } = useAttempt();
-  const discarding = useSheet<NavigationAction>();
+  const discarding = useSheet<() => void>();
   const finished = useRef(false);
   const [wasBlocked, setWasBlocked] = useState(false);
   // Problems show from the first blocked Save, and each goes as soon as it is mended.
   const checkedAt = useNow(wasBlocked);
   const problems: Partial<Problems> = checkedAt === null ? {} : draft.check(checkedAt);
 
-  usePreventRemove(draft.isChanged, ({ data: { action } }) => {
-    if (finished.current) navigation.dispatch(action);
-    else discarding.open(action);
-  });
+  function abandon(leave: () => void) {
+    if (draft.isChanged && !finished.current) discarding.open(leave);
+    else leave();
+  }
+  usePreventRemove(draft.isChanged, ({ data }) => abandon(() => navigation.dispatch(data.action)));
 
   /** Leaves once `write` has succeeded, and says `news`. */
   async function finish(news: string, write: () => Promise<unknown>) {
     if (finished.current || !(await attempt(write))) return;
     finished.current = true;
-    device.haptic();
-    device.screenReader.announce(news);
+    acknowledge(device, news);
     if (navigation.isFocused()) navigation.goBack();
   }
 
@@ -56,9 +57,8 @@ export function useFormExit<Problems extends object>(draft: Draft<Problems>) {
     saveWith,
     finish,
     problems,
-    hideProblems: () => setWasBlocked(false),
+    abandon,
     error: hasFields(problems) ? "Not saved. Check the fields above." : error,
     discarding,
-    discard: () => navigation.dispatch(discarding.subject!),
   };
 }

@@ -10,12 +10,16 @@ export interface JobStatus {
   fraction: number;
 }
 
+interface JobPlan {
+  label: string;
+  failure: string;
+  /** It changes nothing and may never report again, so Cancel doesn't wait for it. */
+  canHang?: boolean;
+}
+
 export type Job = ReturnType<typeof useJob>;
 
-/**
- * Long work that shows its progress. Cancel, or closing the screen, frees the screen at once and
- * stops the work when it next reports.
- */
+/** Long work that shows its progress. Cancel, or closing the screen, stops it when it next reports. */
 export function useJob() {
   const { attempt, error } = useAttempt();
   const [status, setStatus] = useState<JobStatus | null>(null);
@@ -25,14 +29,14 @@ export function useJob() {
 
   /** `work` may end with words that say what it did. */
   function run(
-    words: { label: string; failure: string },
+    { label, failure, canHang }: JobPlan,
     work: (progress: Progress) => Promise<string | void>,
   ) {
-    const { label, failure } = words;
     const job = { cancelled: false, drewAt: performance.now() };
 
     async function progress(fraction: number) {
-      if (!job.cancelled && performance.now() - job.drewAt > LONGEST_STRETCH_MS) {
+      const isDue = fraction === 1 || performance.now() - job.drewAt > LONGEST_STRETCH_MS;
+      if (isDue && !job.cancelled) {
         setStatus({ label, fraction });
         await new Promise((resolve) => setTimeout(resolve));
         job.drewAt = performance.now();
@@ -44,15 +48,16 @@ export function useJob() {
       const cancellation = new Promise<void>((resolve) => {
         stop.current = () => {
           job.cancelled = true;
-          resolve();
+          if (canHang) resolve();
         };
       });
       setOutcome(undefined);
       setStatus({ label, fraction: 0 });
-      return Promise.race([
-        work(progress).then((said) => setOutcome(said ?? undefined)),
-        cancellation,
-      ]).finally(() => setStatus(null));
+      const ending = work(progress).then(
+        (said) => setOutcome(said ?? undefined),
+        (cause) => (job.cancelled ? undefined : Promise.reject(cause)),
+      );
+      return Promise.race([ending, cancellation]).finally(() => setStatus(null));
     }, failure);
   }
 

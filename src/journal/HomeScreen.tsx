@@ -18,7 +18,7 @@ export function HomeScreen() {
   const clock = useClock();
   const topics = useAppSelector(selectTopics);
   const day = useAppSelector((state) => state.filters.homeDay);
-  const lastAddedId = useAppSelector((state) => state.timers.lastAddedId);
+  const lastAddedId = useAppSelector((state) => state.recent.addedId);
   const { entries, failed, loadMore, retry } = useEntryPages({
     hideRunning: true,
     to: day ? spanOfDays(day).to : undefined,

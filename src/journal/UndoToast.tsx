@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 import { Toast } from "../components/feedback/Toast";
 import { SECOND } from "../constants/time";
-import { quickEntryNews } from "../data/entryText";
+import { newEventNews } from "../data/entryText";
 import type { EventEntry } from "../data/types";
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import { useAttempt } from "../hooks/useAttempt";
@@ -44,7 +44,7 @@ function UndoOffer({ event }: { event: EventEntry }) {
   const dismiss = { label: "Dismiss", onPress: () => dispatch(undoLapsed()) };
   return (
     <Toast
-      message={error ?? quickEntryNews(event, kind.name)}
+      message={error ?? newEventNews(event, kind.name)}
       actions={stays ? [undo, dismiss] : [undo]}
     />
   );

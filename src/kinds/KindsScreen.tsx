@@ -47,7 +47,7 @@ export function KindsScreen() {
       {active.length > 0 && (
         <>
           <Row spread>
-            <SectionHeading text="In use" />
+            <SectionHeading text="Current" />
             <SectionHeading text={arrows ? "Order" : "Quick"} />
           </Row>
           <KindList

@@ -43,7 +43,14 @@ export function Retirement({ kind: { id, name, archived, builtIn }, onArchive, o
           }
           onPress={() => onArchive(!archived)}
         />
-        {!builtIn && <ListRow label="Delete kind" tone="danger" onPress={deleting.open} />}
+        {!builtIn && (
+          <ListRow
+            label="Delete kind"
+            tone="danger"
+            disabled={uses === undefined}
+            onPress={deleting.open}
+          />
+        )}
       </Group>
       <Confirmation control={deleting} {...question} />
     </>

@@ -9,7 +9,8 @@ import { Passage } from "../components/base/Passage";
 import { BackButton } from "../components/frames/BackButton";
 import { Screen } from "../components/frames/Screen";
 import { ScreenTitle } from "../components/frames/ScreenTitle";
-import { Sheet, SheetBody } from "../components/frames/Sheet";
+import { Sheet } from "../components/frames/Sheet";
+import { SheetBody } from "../components/frames/SheetBody";
 import { useDevice } from "../hooks/useDevice";
 import { useSheet } from "../hooks/useSheet";
 

@@ -3,7 +3,8 @@ import { View } from "react-native";
 import { Group } from "../components/base/Group";
 import { Icon } from "../components/base/Icon";
 import { LinkRow, ListRow } from "../components/base/ListRow";
-import { Sheet, SheetBody } from "../components/frames/Sheet";
+import { Sheet } from "../components/frames/Sheet";
+import { SheetBody } from "../components/frames/SheetBody";
 import { capitalise } from "../data/text";
 import { useSheet } from "../hooks/useSheet";
 

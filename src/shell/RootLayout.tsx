@@ -9,7 +9,6 @@ import { useDevice } from "../hooks/useDevice";
 import { useAppDispatch, useAppSelector } from "../hooks/useStore";
 import { openJournal } from "../store/writes/journal";
 import { Screens } from "./Screens";
-import { TapShield } from "./TapShield";
 
 export function RootLayout() {
   return (
@@ -18,7 +17,6 @@ export function RootLayout() {
         <BottomSheetProvider>
           <WhenOpen />
         </BottomSheetProvider>
-        <TapShield />
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

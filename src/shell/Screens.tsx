@@ -3,6 +3,7 @@ import { StatusBar } from "react-native";
 
 import { useStillness } from "../hooks/useStillness";
 import { themes } from "../styles/themes";
+import { TapShield } from "./TapShield";
 import { useAppearance } from "./useAppearance";
 import { useUpkeep } from "./useUpkeep";
 
@@ -26,6 +27,7 @@ export function Screens() {
           fullScreenGestureEnabled: false,
         }}
       />
+      <TapShield />
     </ThemeProvider>
   );
 }

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
-import { useWindowDimensions, View } from "react-native";
+import { Platform, useWindowDimensions, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { AppText } from "../components/base/AppText";
@@ -18,6 +18,9 @@ export const TABS = [
   { route: "history", label: "History", icon: "chart-bar", Action: ExportButton },
   { route: "settings", label: "Settings", icon: "cog-6-tooth", Action: null },
 ] as const;
+
+// VoiceOver has no role for a tab.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 // The narrowest screen that fits a labelled button beside the tabs, in multiples of its text size.
 const ROOM_FOR_A_LABEL = 25;
@@ -68,7 +71,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             return (
               <Tappable
                 key={label}
-                role="tab"
+                role={TAB_ROLE}
                 aria-label={label}
                 aria-selected={current}
                 onPress={() => choose(index)}

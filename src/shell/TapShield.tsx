@@ -2,20 +2,27 @@ import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAppSelector } from "../hooks/useStore";
+import type { State } from "../store/store";
 
 const SETTLING_MS = 500;
 
-/** After a start, stop or save, other controls are under a shaking finger. This takes its next taps. */
+/** Changes whenever other controls come to lie under the user's finger. */
+function selectLayout({ timers, recent, flags }: State): string {
+  const cards = [...timers.running, timers.justStopped].map((event) => event?.id);
+  return JSON.stringify([cards, recent, flags.snoozedUntil]);
+}
+
+/** Takes the next taps of a shaking hand after a start, a stop or a save. */
 export function TapShield() {
-  const shifts = useAppSelector((state) => state.timers.shifts);
-  const [settled, setSettled] = useState(shifts);
+  const layout = useAppSelector(selectLayout);
+  const [settled, setSettled] = useState(layout);
 
   useEffect(() => {
-    const timeout = setTimeout(() => setSettled(shifts), SETTLING_MS);
+    const timeout = setTimeout(() => setSettled(layout), SETTLING_MS);
     return () => clearTimeout(timeout);
-  }, [shifts]);
+  }, [layout]);
 
-  if (settled === shifts) return null;
+  if (settled === layout) return null;
   return (
     <View
       collapsable={false}

@@ -14,7 +14,7 @@ import { countKindUses } from "../db/repositories/kinds";
 import { readExtent, readSummary, readTopicsByDay } from "../db/repositories/summaries";
 import type { Sql } from "../device/sql";
 import type { Services } from "./services";
-import { summaryProgressed } from "./slices/filters";
+import { summaryProgressed } from "./slices/counting";
 
 const runRead: BaseQueryFn<(sql: Sql, api: BaseQueryApi) => Promise<unknown>> = (read, api) =>
   read((api.extra as Services).db, api).then(

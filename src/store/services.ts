@@ -1,3 +1,5 @@
+import type { Mutex } from "async-mutex";
+
 import type { Database } from "../db/database";
 import type { Device } from "../device/device";
 
@@ -5,4 +7,5 @@ import type { Device } from "../device/device";
 export interface Services {
   db: Database;
   device: Device;
+  starts: Mutex;
 }

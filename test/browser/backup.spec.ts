@@ -43,6 +43,7 @@ test("the summary says what comes and what goes, and offers a backup first", asy
   await app.answer("Did you save the file?", "Yes");
   await app.answer(OFFER, "Replace all");
   await expect(app.text("8 entries restored")).toBeVisible();
+  await expect(app.text("The journal has been restored since.")).toBeVisible();
   await app.tap("Back");
   await expect(app.button(/^Stop/)).toHaveAccessibleName("Stop Asthma attack");
   await expect(app.heading("Yesterday")).toBeHidden();

@@ -139,3 +139,41 @@ test("advice shows in the form, on Home until dismissed, and in the entry", asyn
   await app.rows().click();
   await expect(app.text(ADVICE)).toBeVisible();
 });
+
+test("going back to a timed kind brings a dropped duration back", async ({ app }) => {
+  await app.load(
+    buildJournal(NOW)
+      .kind("Nosebleed", { isTimed: false })
+      .event("Migraine", NOW - HOUR, null)
+      .event("Vertigo", NOW, null),
+  );
+  await app.timers.first().click();
+  await app.tap("Migraine. Change kind");
+  await app.radio("Nosebleed").click();
+  await app.answer("Drop the duration?", "Drop duration");
+  await app.tap("Nosebleed. Change kind");
+  await app.radio("Panic attack").click();
+  await app.tap("Save");
+  await expect(app.button("Adjust times of Panic attack")).toBeVisible();
+});
+
+test("a point of a timed kind can be given an end", async ({ app }) => {
+  await app.load(buildJournal(NOW).event("Migraine", NOW - HOUR, 0));
+  await app.rows().click();
+  await app.pick("End", "2027-01-07T09:00");
+  await app.tap("Save");
+  await expect(app.rows()).toHaveAccessibleName("Migraine, 08:41 to 09:00, 19 minutes");
+});
+
+test("switching to the other type of entry asks before dropping what was typed", async ({
+  app,
+}) => {
+  await app.tap("New entry");
+  await app.field("Notes").fill("Worth keeping");
+  await app.radio("Blood pressure").click();
+  await app.answer("Discard your changes?", "Keep editing");
+  await expect(app.field("Notes")).toHaveValue("Worth keeping");
+  await app.radio("Blood pressure").click();
+  await app.answer("Discard your changes?", "Discard");
+  await expect(app.field("Systolic")).toBeVisible();
+});

@@ -101,3 +101,10 @@ test("the paper follows the region, and the name is neutral and dated", async ()
     ["612×792", "612×792", "595×842", "595×842"],
   );
 });
+
+test("a report that is cancelled while it prints is deleted", async () => {
+  const app = await launchWith(journalOf(3));
+  const progress = async () => assert.equal(app.device.seen.printed.length, 0, "Cancelled");
+  await assert.rejects(app.export("pdf", ALL, { progress }), /Cancelled/);
+  assert.equal(app.device.seen.cache.size, 0);
+});

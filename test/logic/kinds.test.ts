@@ -4,6 +4,7 @@ import { test } from "node:test";
 import { problemWith, rules } from "../../src/data/fieldRules";
 import { nameKey } from "../../src/data/kindNames";
 import { nameProblem } from "../../src/kinds/nameProblem";
+import { historyFiltered } from "../../src/store/slices/filters";
 import { addKind, editKind, removeKind, reorderKinds } from "../../src/store/writes/kinds";
 import { stopEvent } from "../../src/store/writes/timing";
 import { launch } from "../support/headlessApp";
@@ -102,4 +103,12 @@ test("an order holds across a relaunch, and a new kind goes last", async () => {
     "Asthma attack",
     "Nosebleed",
   ]);
+});
+
+test("History stops filtering by a kind that is deleted", async () => {
+  const app = await launch();
+  await app.dispatch(addKind(NOSEBLEED));
+  app.dispatch(historyFiltered({ topicIds: [app.kind("Nosebleed").id] }));
+  await app.dispatch(removeKind(app.kind("Nosebleed").id));
+  assert.equal(app.state().filters.history.topicIds, undefined);
 });

@@ -7,6 +7,8 @@ import {
   parseWholeNumber,
   readingProblems,
 } from "../../src/editor/reading/readingInput";
+import { addReading, editReading, removeEntry } from "../../src/store/writes/entries";
+import { launch } from "../support/headlessApp";
 
 function blockedFields(systolic, diastolic, pulse = "") {
   const [s, d, p] = [systolic, diastolic, pulse].map(parseWholeNumber);
@@ -59,4 +61,25 @@ test("the focus moves on only when no further digit could keep the value in rang
     ["8", "82", "10", "105"].map((typed) => isComplete("diastolic", typed)),
     [false, true, false, true],
   );
+});
+
+test("advice on one reading outlasts the correction or deletion of another", async () => {
+  const app = await launch();
+  for (const systolic of [200, 190, 182]) {
+    await app.dispatch(
+      addReading({
+        measuredAt: Date.now() - systolic,
+        systolic,
+        diastolic: 80,
+        pulse: null,
+        arm: "left",
+        position: "sitting",
+        notes: "",
+      }),
+    );
+  }
+  const [first, second, third] = await app.entries();
+  await app.dispatch(editReading(second.id, { systolic: 130 }));
+  await app.dispatch(removeEntry(third));
+  assert.deepEqual(app.state().flags.adviceFor, [first.id]);
 });

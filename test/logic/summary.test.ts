@@ -5,6 +5,7 @@ import { buildJournal } from "../../dev/journalBuilder";
 import { HOUR, MINUTE, SECOND } from "../../src/constants/time";
 import { spanOfDays } from "../../src/data/days";
 import { BLOOD_PRESSURE } from "../../src/data/entry";
+import { mainFigure } from "../../src/data/entryText";
 import { daysOf, rangeProblem } from "../../src/data/range";
 import { kindChart, pressureChart } from "../../src/data/summary/charts";
 import {
@@ -206,4 +207,11 @@ test("morning and evening go by the clock where the reading was taken", async ()
     journal.reading(at("2026-10-12T08:00"), 120, 80, { utcOffsetMin: null }),
   );
   assert.deepEqual([pressure.morning.count, pressure.evening.count], [3, 2]);
+});
+
+test("an entry that began before the range keeps its full length in its row", async () => {
+  const app = await launchWith(migraines(["2026-09-30T22:00", 8 * HOUR]));
+  assert.deepEqual((await app.entries(spanOfDays(OCTOBER.first, OCTOBER.last))).map(mainFigure), [
+    "8:00",
+  ]);
 });

@@ -208,3 +208,11 @@ test("text is cleaned on the way in, and stays text in SQL", async () => {
     assert.equal((await app.entries())[0].notes, stored ?? typed);
   }
 });
+
+test("Resume and the quick button, tapped together, run a kind once", async () => {
+  const app = await launch();
+  const event = await app.tap("Migraine");
+  await app.dispatch(stopEvent(event.id));
+  await Promise.all([app.dispatch(resumeEvent(event)), app.tap("Migraine")]);
+  assert.deepEqual(await app.entries(), [event]);
+});

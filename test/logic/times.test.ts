@@ -4,6 +4,7 @@ import { test } from "node:test";
 import { HOUR, MINUTE, SECOND } from "../../src/constants/time";
 import { dayEdges, spanOfDays } from "../../src/data/days";
 import { durationInWords, durationParts, formatDuration } from "../../src/data/duration";
+import { mainFigure } from "../../src/data/entryText";
 import {
   formatDay,
   formatTime,
@@ -39,7 +40,9 @@ test("an event across a clock change has its true length and shows both offsets"
   assert.equal(formatTimes(chicago, true), "01:50 UTC-05:00 to 01:06 UTC-06:00");
 
   setZone("Europe/Berlin");
-  assert.equal(formatDuration(at("2026-10-25T04:00") - at("2026-10-25T01:00")), "4:00");
+  const berlin = { type: "event", startAt: at("2026-10-25T01:00"), endAt: at("2026-10-25T04:00") };
+  assert.equal(mainFigure(berlin), "4:00");
+  assert.equal(formatTimes(berlin, true), "01:00 UTC+02:00 to 04:00 UTC+01:00");
 });
 
 test("a day may have 23 or 25 hours, and may not begin at midnight", () => {

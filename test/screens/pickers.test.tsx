@@ -11,9 +11,9 @@ async function pick(label, day, time) {
   const row = new RegExp(`^${label}, `);
   if (Platform.OS === "ios") {
     await tap(row);
-    const wheels = screen.getByLabelText(`${label} picker`);
-    const openedOn = wheels.props.date;
-    if (time) fireEvent(wheels, "change", { nativeEvent: { timestamp: local(`${day}T${time}`) } });
+    const picker = screen.getByLabelText(`${label} picker`);
+    const openedOn = picker.props.date;
+    if (time) fireEvent(picker, "change", { nativeEvent: { timestamp: local(`${day}T${time}`) } });
     await tap(row);
     return openedOn;
   }

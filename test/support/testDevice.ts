@@ -53,6 +53,7 @@ export function createTestDevice({ sqlite = openSqlite(), ...overrides } = {}) {
       share: async (file) => void seen.shared.push(file),
       pickFile: async () => null,
       pickFolder: async () => null,
+      remove: async ({ uri }) => void seen.cache.delete(uri),
       async sweep(before) {
         seen.sweptBefore = before;
         if (before > Date.now()) seen.cache.clear();

@@ -41,7 +41,7 @@ export function ProgressBar({ label, fraction }: JobStatus) {
 export function JobProgress({ onCancel, ...status }: JobStatus & { onCancel: () => void }) {
   return (
     <>
-      <Button large label="Cancel" onPress={onCancel} />
+      <Button large label="Cancel" disabled={status.fraction === 1} onPress={onCancel} />
       <View style={styles.beside}>
         <ProgressBar {...status} />
       </View>

@@ -48,7 +48,8 @@ export function SeveritySlider({ value, color, onChange }: Props) {
     <View
       accessible
       tabIndex={0}
-      role="slider"
+      // iOS knows a slider only by this name.
+      accessibilityRole="adjustable"
       aria-label="Severity"
       aria-valuemin={value === null ? 0 : min}
       aria-valuemax={max}
@@ -76,8 +77,11 @@ export function SeveritySlider({ value, color, onChange }: Props) {
             setHeld(null);
             onChange(stepUnder(event, step));
           }}
-          // The touch turned out to be a scroll.
-          onResponderTerminate={() => setHeld(null)}
+          // A scroll took the touch. If the finger had slid along first, it was meant as a rating.
+          onResponderTerminate={() => {
+            setHeld(null);
+            if (held !== null && held !== step) onChange(held);
+          }}
           style={styles.step}
         >
           <View style={[styles.thumbPlace, step === shown && styles.thumb(color)]} />

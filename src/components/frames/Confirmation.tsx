@@ -1,7 +1,8 @@
 import type { SheetControl } from "../../hooks/useSheet";
 import { AppText } from "../base/AppText";
 import { Button } from "../base/Button";
-import { Sheet, SheetBody } from "./Sheet";
+import { Sheet } from "./Sheet";
+import { SheetBody } from "./SheetBody";
 
 interface Props {
   control: SheetControl;

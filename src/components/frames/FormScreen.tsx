@@ -35,7 +35,7 @@ export function FormScreen({ exit, isNew, extraAction, children }: Props) {
         message="What you have entered here hasn’t been saved."
         cancel="Keep editing"
         confirm="Discard"
-        onConfirm={exit.discard}
+        onConfirm={() => exit.discarding.subject?.()}
       />
     </Screen>
   );

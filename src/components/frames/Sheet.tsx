@@ -1,6 +1,6 @@
 import { ModalBottomSheet } from "@swmansion/react-native-bottom-sheet";
 import { type ReactNode, useEffect, useRef } from "react";
-import { Keyboard, ScrollView, View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { useDevice } from "../../hooks/useDevice";
@@ -11,7 +11,6 @@ import { AppText } from "../base/AppText";
 import { RoundButton } from "../base/RoundButton";
 import { Row } from "../base/Row";
 import { surfaces } from "../base/surfaces";
-import { InlineError } from "../feedback/InlineError";
 
 const CORNERS = { borderTopLeftRadius: radius.panel, borderTopRightRadius: radius.panel };
 
@@ -27,10 +26,18 @@ interface Props {
 }
 
 export function Sheet(props: Props) {
+  return props.control.openings === 0 ? null : <OpenedSheet {...props} />;
+}
+
+// A component, so that its style is read at each opening. A kept element would have the old theme's.
+function Surface() {
+  return <View style={styles.surface} />;
+}
+
+function OpenedSheet(props: Props) {
   const { control, tall, locked = false } = props;
   const { theme, rt } = useUnistyles();
   const still = useStillness();
-  if (control.openings === 0) return null;
   return (
     <ModalBottomSheet
       lazy
@@ -44,7 +51,7 @@ export function Sheet(props: Props) {
       settleDuration={still ? 1 : motion.sheet}
       scrollCoordination={tall ? "none" : undefined}
       scrimColor={theme.colors.scrim}
-      surface={<View style={styles.surface} />}
+      surface={<Surface />}
       surfaceStyle={CORNERS}
     >
       <Dialog key={control.openings} {...props} />
@@ -82,33 +89,6 @@ function Dialog({ control: { isOpen, close }, title, tall, locked, children }: P
   );
 }
 
-interface BodyProps {
-  children: ReactNode;
-  actions?: ReactNode;
-  error?: string;
-}
-
-/** A sheet's usual inside: content that scrolls when it must, above actions that stay. */
-export function SheetBody({ children, actions, error }: BodyProps) {
-  return (
-    <>
-      <ScrollView alwaysBounceVertical={false} style={styles.scroller}>
-        <View style={styles.body}>{children}</View>
-      </ScrollView>
-      <SheetActions error={error}>{actions}</SheetActions>
-    </>
-  );
-}
-
-export function SheetActions({ children, error }: Omit<BodyProps, "actions">) {
-  return (
-    <View style={styles.actions}>
-      <InlineError message={error} centered />
-      <Row wrap>{children}</Row>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create((theme, rt) => ({
   surface: { flex: 1, backgroundColor: theme.colors.sheet },
   dialog: { flexShrink: 1, paddingBottom: Math.max(rt.insets.bottom + space.sm, space.gutter) },
@@ -121,12 +101,4 @@ const styles = StyleSheet.create((theme, rt) => ({
     backgroundColor: theme.colors.track,
   },
   header: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
-  scroller: { flexGrow: 0 },
-  body: {
-    gap: space.md,
-    paddingHorizontal: space.gutter,
-    paddingTop: space.xs,
-    paddingBottom: space.sm,
-  },
-  actions: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.sm },
 }));

@@ -1,5 +1,5 @@
 // Chart geometry as SVG paths, drawn by both History and the report.
-import { max, min, range as sequence } from "d3-array";
+import { max, min, nice, ticks, range as sequence } from "d3-array";
 import { scaleBand, scaleLinear } from "d3-scale";
 import { line } from "d3-shape";
 import dayjs from "dayjs";
@@ -19,7 +19,7 @@ export interface Plot {
 }
 
 /** A path to stroke, in the topic's colour or in plain ink. */
-export interface Stroke {
+interface Stroke {
   path: string;
   width: number;
   cap: "butt" | "round";
@@ -42,10 +42,9 @@ function endLabels({ first, last }: DayRange): Chart["ends"] {
   return [dayjs(first).format(pattern), dayjs(last).format(pattern)];
 }
 
-function valueAxis(low: number, high: number, { height }: Plot, steps: number, unit = "") {
-  const y = scaleLinear([low, high], [height, 0]).nice(steps);
-  const ticks = y.ticks(steps).filter(Number.isInteger);
-  return { y, gridlines: ticks.map((tick) => ({ y: y(tick), label: `${tick}${unit}` })) };
+function valueAxis(marks: number[], { height }: Plot, unit = "") {
+  const y = scaleLinear([marks[0]!, marks.at(-1)!], [height, 0]);
+  return { y, gridlines: marks.map((tick) => ({ y: y(tick), label: `${tick}${unit}` })) };
 }
 
 /** Hours in each period or, for a kind whose entries are brief, how many there were. */
@@ -54,7 +53,9 @@ export function kindChart(kind: KindSummary, { range, periodUnit }: Summary, plo
   const inHours = mostMs >= HOUR;
   const values = inHours ? kind.msByPeriod.map((ms) => ms / HOUR) : kind.entriesByPeriod;
   const peak = max(values)!;
-  const { y, gridlines } = valueAxis(0, Math.ceil(peak), plot, 2, inHours ? "h" : "");
+  // Halves rather than round tens, which would give a day 40 hours.
+  const half = Math.ceil(peak / 2);
+  const { y, gridlines } = valueAxis([0, half, 2 * half], plot, inHours ? "h" : "");
   const x = scaleBand(sequence(values.length), [0, plot.width]).padding(0.25);
 
   const bars = values.map((value, index) => {
@@ -94,7 +95,10 @@ export function pressureChart(
   const { points, all, firstAt, lastAt } = pressure;
   const lowest = min(points, (point) => point.diastolic)!;
   const highest = max(points, (point) => point.systolic)!;
-  const { y, gridlines } = valueAxis(lowest, highest, plot, 3);
+  const { y, gridlines } = valueAxis(
+    ticks(...nice(lowest, Math.max(highest, lowest + 10), 3), 3),
+    plot,
+  );
   const x = scaleLinear([firstAt, lastAt], [4, plot.width - 4]);
 
   function series(field: "systolic" | "diastolic", ink: Stroke["ink"]): Stroke[] {

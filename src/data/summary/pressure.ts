@@ -23,7 +23,7 @@ export interface PressureMeans {
   diastolicRange: [number, number];
 }
 
-export type PressurePoint = Pick<Reading, "measuredAt" | "systolic" | "diastolic">;
+type PressurePoint = Pick<Reading, "measuredAt" | "systolic" | "diastolic">;
 
 export interface PressureSummary {
   all: PressureMeans;

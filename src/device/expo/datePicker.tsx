@@ -6,11 +6,12 @@ import type { DatePicker, DateRequest, InlinePickerProps } from "../datePicker";
 
 const CENTRED = { alignSelf: "center", maxWidth: "100%" } as const;
 
-function Wheels({ label, value, mode, clock24h, onPick }: InlinePickerProps) {
+function InlineCalendar({ label, value, mode, clock24h, onPick }: InlinePickerProps) {
   return (
     <DateTimePicker
       accessibilityLabel={`${label} picker`}
-      display="spinner"
+      // Wheels would fight a sheet for the same vertical drag.
+      display="inline"
       mode={mode}
       value={new Date(value)}
       // iOS has no is24Hour. The locale decides.
@@ -41,4 +42,4 @@ async function ask({ mode, value, clock24h }: DateRequest) {
 }
 
 export const datePicker: DatePicker =
-  Platform.OS === "ios" ? { style: "inline", Picker: Wheels } : { style: "dialog", ask };
+  Platform.OS === "ios" ? { style: "inline", Picker: InlineCalendar } : { style: "dialog", ask };

@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { getDocumentAsync } from "expo-document-picker";
-import { Directory, File } from "expo-file-system";
+import { Directory, File, FileMode } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
@@ -33,11 +33,15 @@ async function throughCopy(original: File, size: number | undefined): Promise<Pi
   };
 }
 
+/** Given a name that is taken, Android adds a number by itself and iOS throws. */
+function freeName(folder: Directory, name: string): string {
+  const taken = Platform.OS === "ios" && new File(folder, name).exists;
+  return taken ? freeName(folder, name.replace(/\.\w+$/, "-copy$&")) : name;
+}
+
 async function saveIn(folder: Directory, { uri, name, type }: CachedFile) {
   const source = new File(uri);
-  // Given a name that is taken, by a backup of the same minute, Android adds a number and iOS throws.
-  const namesake = Platform.OS === "ios" ? new File(folder, name) : undefined;
-  const saved = namesake?.exists ? namesake : folder.createFile(name, TYPES[type].mimeType);
+  const saved = folder.createFile(freeName(folder, name), TYPES[type].mimeType);
   try {
     saved.write(await source.bytes());
     const checksum = saved.md5;
@@ -54,7 +58,13 @@ export const files: Files = {
     part.create();
     return {
       async append(text) {
-        part.write(text, { append: true });
+        // On iOS only a handle reports a full disk as an error that can be caught.
+        const handle = part.open(FileMode.Append);
+        try {
+          handle.writeBytes(new TextEncoder().encode(text));
+        } finally {
+          handle.close();
+        }
         return part.size;
       },
       finish: () => publish(part, name, type),
@@ -71,7 +81,8 @@ export const files: Files = {
     if (!picked) return null;
     const file = new File(picked.uri);
     if (Platform.OS === "android") return throughCopy(file, picked.size);
-    // iOS has made a copy already.
+    // iOS has made a copy already. In the cache, it is swept even if the app is killed now.
+    await file.move(cacheFile(randomUUID()));
     return { size: file.size, bytes: () => file.bytes(), release: () => discard(file) };
   },
 
@@ -85,5 +96,6 @@ export const files: Files = {
     }
   },
 
+  remove: ({ uri }) => discard(new File(uri)),
   sweep,
 };

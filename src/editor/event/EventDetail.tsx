@@ -29,20 +29,28 @@ export function EventDetail({ event }: { event: EventEntry }) {
   const [edits, setEdits] = useState<Partial<EventFields>>({});
   const edit = (more: Partial<EventFields>) =>
     setEdits((current) => changedFields<EventFields>(event, { ...current, ...more }));
-  const fields = { ...event, ...edits };
-  const kind = useKindOf(fields);
+  const edited = { ...event, ...edits };
+  const kind = useKindOf(edited);
+  // Derived, so that going back to a timed kind brings the duration back.
+  const dropsDuration = kind.id !== event.kindId && !kind.isTimed;
+  const changed = dropsDuration ? { ...edits, endAt: edited.startAt } : edits;
+  const fields = { ...event, ...changed };
   const hasEnd = kind.isTimed || !isPoint(fields);
 
   const exit = useFormExit({
     isChanged: hasFields(edits),
-    check: (now) => eventProblems(fields, edits, now),
-    save: () => dispatch(editEvent(event.id, edits)),
+    check: (now) => eventProblems(fields, changed, now),
+    save: () => dispatch(editEvent(event.id, changed)),
   });
 
   return (
     <FormScreen exit={exit} extraAction={<DeleteEntryButton entry={event} exit={exit} />}>
       <ScreenTitle eyebrow={formatFullDate(dayOf(fields.startAt))} color={kind.color}>
-        <KindTitle fields={fields} storedKindId={event.kindId} onChange={edit} />
+        <KindTitle
+          fields={fields}
+          storedKindId={event.kindId}
+          onChange={(kindId) => edit({ kindId })}
+        />
       </ScreenTitle>
       {edits.kindId !== undefined && fields.endAt === null && <AlreadyRunning kind={kind} />}
       {hasEnd && <DurationCard event={event} times={fields} />}
@@ -62,6 +70,8 @@ export function EventDetail({ event }: { event: EventEntry }) {
         />
         {hasEnd && (
           <MomentRow
+            // A Stop or a Resume folds a picker that opened on the old end.
+            key={event.endAt}
             label="End"
             unset="Still running"
             clock={clock}

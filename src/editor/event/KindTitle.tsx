@@ -3,7 +3,8 @@ import { Icon } from "../../components/base/Icon";
 import { Row } from "../../components/base/Row";
 import { Tappable } from "../../components/base/Tappable";
 import { Confirmation } from "../../components/frames/Confirmation";
-import { Sheet, SheetBody } from "../../components/frames/Sheet";
+import { Sheet } from "../../components/frames/Sheet";
+import { SheetBody } from "../../components/frames/SheetBody";
 import { isPoint } from "../../data/timing";
 import type { EventFields, EventKind } from "../../data/types";
 import { useKindOf } from "../../hooks/useKindOf";
@@ -16,7 +17,7 @@ interface Props {
   fields: EventFields;
   /** Stays on offer even if it is archived. */
   storedKindId: string;
-  onChange: (edits: Partial<EventFields>) => void;
+  onChange: (kindId: string) => void;
 }
 
 /** An event's title is its kind, and a tap changes it. */
@@ -30,7 +31,7 @@ export function KindTitle({ fields, storedKindId, onChange }: Props) {
 
   function choose(next: EventKind) {
     choosing.close();
-    if (next.isTimed || isPoint(fields) || next.id === storedKindId) onChange({ kindId: next.id });
+    if (next.isTimed || isPoint(fields) || next.id === storedKindId) onChange(next.id);
     else dropping.open(next);
   }
 
@@ -53,7 +54,7 @@ export function KindTitle({ fields, storedKindId, onChange }: Props) {
         title="Drop the duration?"
         message={`${dropping.subject?.name} isn’t timed, so this entry would keep only its start.`}
         confirm="Drop duration"
-        onConfirm={() => onChange({ kindId: dropping.subject?.id, endAt: fields.startAt })}
+        onConfirm={() => dropping.subject && onChange(dropping.subject.id)}
       />
     </>
   );

@@ -14,7 +14,7 @@ import { AlreadyRunning } from "./AlreadyRunning";
 import type { EventProblems } from "./eventProblems";
 import { KindChoice } from "./KindChoice";
 import { SeverityField } from "./SeverityField";
-import type { useNewEvent } from "./useNewEvent";
+import { NO_KINDS, type useNewEvent } from "./useNewEvent";
 
 // Pickers have no seconds, and a spell of vertigo may last only a few.
 const BRIEF_LENGTHS = [10 * SECOND, 30 * SECOND, MINUTE, 5 * MINUTE, 30 * MINUTE];
@@ -28,7 +28,7 @@ export function NewEventFields({ draft: { kinds, kind, values, change }, problem
   const clock = useClock();
   if (!kind) {
     return (
-      <Notice text="Every kind is archived. Unarchive one, or add a new one.">
+      <Notice text={NO_KINDS}>
         <Button label="Manage kinds" onPress={() => router.navigate("/kinds")} />
       </Notice>
     );

@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { newEventNews } from "../../data/entryText";
 import type { EventFields, EventKind, Instant } from "../../data/types";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { selectKinds } from "../../store/slices/journal";
@@ -17,6 +18,8 @@ interface NewEvent {
   severity: number | null;
   notes: string;
 }
+
+export const NO_KINDS = "Every kind is archived. Unarchive one, or add a new one.";
 
 const BLANK: NewEvent = { isPast: false, startAt: null, endAt: null, severity: null, notes: "" };
 
@@ -41,11 +44,11 @@ export function useNewEvent() {
     change: (changes: Partial<NewEvent>) => setValues((current) => ({ ...current, ...changes })),
     isChanged: values.notes !== "" || (values.severity ?? values.startAt ?? values.endAt) !== null,
     check(now: Instant) {
-      if (!kind) return { kindId: "Choose a kind." };
+      if (!kind) return { kindId: NO_KINDS };
       const fields = toFields(values, kind, now);
       return eventProblems(fields, fields, now);
     },
     save: (now: Instant) => dispatch(addEvent(toFields(values, kind!, now))),
-    news: kind?.isTimed && !values.isPast ? `${kind.name} started` : undefined,
+    news: kind && newEventNews(toFields(values, kind, 0), kind.name),
   };
 }

@@ -67,7 +67,7 @@ function byMonth(months: Period[], kinds: NamedKind[], edges: Instant[]) {
   const headings = months.map(({ start, end }) => {
     const month = dayjs(edges[start]);
     const isPart = end - start < month.daysInMonth();
-    return markup`${month.format("MMM YYYY")} ${isPart && markup`<small>(${end - start} of ${month.daysInMonth()} days)</small>`}`;
+    return markup`${month.format("MMM")} <small>${month.year()}</small> ${isPart && markup`<small>(${end - start} of ${month.daysInMonth()} days)</small>`}`;
   });
   return table(
     "months",
@@ -88,6 +88,9 @@ export function kindSections(summary: Summary, topics: Topic[], edges: Instant[]
   if (kinds.length === 0) return null;
 
   const days = sequence(edges.length - 1);
+  const months = monthsOf(edges);
+  // Thirteen months make tables of seven and six, not of twelve and one.
+  const evenShare = Math.ceil(months.length / Math.ceil(months.length / MONTHS_A_TABLE));
   const note = partlyOutsideNote(summary);
   return [
     section("Summary by kind", [
@@ -101,7 +104,7 @@ export function kindSections(summary: Summary, topics: Topic[], edges: Instant[]
         markup`<p class="note">A blank day means that nothing was recorded. • is an entry with no severity.</p>`,
       ]),
     section("Days with an entry, by month", [
-      inGroupsOf(MONTHS_A_TABLE, monthsOf(edges)).map((group) => byMonth(group, kinds, edges)),
+      inGroupsOf(evenShare, months).map((group) => byMonth(group, kinds, edges)),
       markup`<p class="note">A day counts if any part of an entry falls on it.</p>`,
     ]),
   ];

@@ -33,14 +33,14 @@ td { border-bottom: 0.5pt solid #DEDAD7; }
 tr > :first-child { padding-left: 0; text-align: left; }
 td p, .topic { overflow-wrap: anywhere; word-break: break-word; }
 td p { white-space: pre-wrap; text-align: start; }
-.topic { display: block; padding-left: 10pt; text-indent: -10pt; }
-.topic i { display: inline-block; margin-right: 4pt; border: 3pt solid; border-radius: 50%; }
+.topic { display: block; padding-left: 10pt; }
+.topic i { float: left; margin: 3pt 0 0 -10pt; border: 3pt solid; border-radius: 50%; }
 
 .figures td + td { white-space: nowrap; }
 .strip, .months, .readings, .entries { table-layout: fixed; }
 .strip th:first-child, .months th:first-child { width: 105pt; }
 .months th + th { padding-left: 3pt; }
-.months small { font-size: 7pt; font-weight: 400; }
+.months small { display: block; font-size: 7pt; font-weight: 400; }
 .strip th, .strip td { padding: 0.75pt; border: 0; vertical-align: middle; }
 .strip th + th, .strip b { font-size: 6.5pt; font-weight: 400; text-align: center; }
 .strip b { display: block; height: 12pt; line-height: 10.5pt; border: 0.5pt solid #F0EFED; border-radius: 2.5pt; background: #F5F5F4; }

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Button } from "../../components/base/Button";
 import { surfaces } from "../../components/base/surfaces";
 import { ReadFailure } from "../../components/feedback/ReadFailure";
-import { SheetActions, SheetBody } from "../../components/frames/Sheet";
+import { SheetActions, SheetBody } from "../../components/frames/SheetBody";
 import { dayOf, shiftDay } from "../../data/days";
 import { timeOf } from "../../data/entry";
 import type { Day } from "../../data/types";

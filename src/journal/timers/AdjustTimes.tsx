@@ -6,12 +6,14 @@ import { FigureRow } from "../../components/base/ListRow";
 import type { DateRowHandle } from "../../components/forms/DateRow";
 import { LengthChips } from "../../components/forms/LengthChips";
 import { MomentRow } from "../../components/forms/MomentRow";
-import { SheetBody } from "../../components/frames/Sheet";
+import { SheetBody } from "../../components/frames/SheetBody";
 import { HOUR, MINUTE } from "../../constants/time";
 import { formatDuration } from "../../data/duration";
+import { NO_FIGURE } from "../../data/summary/figureText";
 import type { Clock } from "../../data/timeText";
 import { elapsed, snapEnd, timeProblems } from "../../data/timing";
 import type { EventEntry, EventTimes } from "../../data/types";
+import { acknowledge } from "../../device/acknowledge";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useDevice } from "../../hooks/useDevice";
 import { useAppDispatch } from "../../hooks/useStore";
@@ -50,8 +52,7 @@ export function AdjustTimes({ event, clock, onDone }: Props) {
   async function save() {
     if (hasFields(problems) || !(await attempt(() => dispatch(editEvent(event.id, changed)))))
       return;
-    device.haptic();
-    device.screenReader.announce("Times saved");
+    acknowledge(device, "Times saved");
     onDone();
   }
 
@@ -100,7 +101,7 @@ export function AdjustTimes({ event, clock, onDone }: Props) {
         />
         <FigureRow
           label="Duration"
-          figure={problems.endAt ? "–" : formatDuration(elapsed(times, now))}
+          figure={problems.endAt ? NO_FIGURE : formatDuration(elapsed(times, now))}
         />
       </Group>
     </SheetBody>

@@ -1,7 +1,7 @@
 import { AppText } from "../../components/base/AppText";
 import { Button } from "../../components/base/Button";
 import { Card } from "../../components/base/Card";
-import { SheetBody } from "../../components/frames/Sheet";
+import { SheetBody } from "../../components/frames/SheetBody";
 import type { EventEntry } from "../../data/types";
 import { useAppSelector } from "../../hooks/useStore";
 import { selectRunning } from "../../store/slices/timers";

@@ -1,15 +1,14 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import { BLOOD_PRESSURE } from "../../data/entry";
 import { presetOr30Days, type Selection } from "../../data/range";
 import type { Day } from "../../data/types";
-import { entryAdded, journalOpened } from "../changes";
+import { entryAdded, journalOpened, kindsChanged } from "../changes";
 
 interface FiltersState {
   /** The day that Home's list begins at, or null for today. */
   homeDay: Day | null;
   history: Selection;
-  /** How much of that selection has been counted, while a long count is under way. */
-  counted?: number;
 }
 
 const initialState: FiltersState = { homeDay: null, history: { range: "30" } };
@@ -23,10 +22,6 @@ export const filters = createSlice({
     },
     historyFiltered(state, { payload }: PayloadAction<Partial<Selection>>) {
       Object.assign(state.history, payload);
-      state.counted = undefined;
-    },
-    summaryProgressed(state, { payload: fraction }: PayloadAction<number>) {
-      state.counted = fraction < 1 ? fraction : undefined;
     },
     historyFiltersCleared(state) {
       state.history = { range: "all" };
@@ -38,11 +33,14 @@ export const filters = createSlice({
         homeDay: null,
         history: { range: presetOr30Days(payload.settings.lastExportRange) },
       }))
+      .addCase(kindsChanged, ({ history }, { payload: kinds }) => {
+        const exists = (id: string) => [...kinds, BLOOD_PRESSURE].some((topic) => topic.id === id);
+        if (history.topicIds?.some(exists) === false) history.topicIds = undefined;
+      })
       // A new entry would be hidden by a list that begins in the past.
       .addCase(entryAdded, (state) => {
         state.homeDay = null;
       }),
 });
 
-export const { homeDayChosen, historyFiltered, historyFiltersCleared, summaryProgressed } =
-  filters.actions;
+export const { homeDayChosen, historyFiltered, historyFiltersCleared } = filters.actions;

@@ -1,9 +1,10 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import { callsForAdvice } from "../../data/advice";
 import { isRunning } from "../../data/entry";
 import { type Flags, NO_FLAGS } from "../../data/flags";
 import { LONG_RUN_SNOOZE } from "../../data/timing";
-import type { Instant } from "../../data/types";
+import type { Instant, Reading } from "../../data/types";
 import { entryEdited, entryRemoved, journalOpened } from "../changes";
 
 export const flags = createSlice({
@@ -12,6 +13,10 @@ export const flags = createSlice({
   reducers: {
     flagsSet(state, { payload }: PayloadAction<Partial<Flags>>) {
       Object.assign(state, payload);
+    },
+    measuresSaved(state, { payload: { id, systolic, diastolic } }: PayloadAction<Reading>) {
+      const others = state.adviceFor.filter((other) => other !== id);
+      state.adviceFor = callsForAdvice(systolic, diastolic) ? [...others, id] : others;
     },
     longRunSnoozed(state, { payload }: PayloadAction<{ id: string; at: Instant }>) {
       state.snoozedUntil[payload.id] = payload.at + LONG_RUN_SNOOZE;
@@ -25,8 +30,8 @@ export const flags = createSlice({
       })
       .addCase(entryRemoved, (state, { payload: { id } }) => {
         delete state.snoozedUntil[id];
-        if (state.adviceFor === id) state.adviceFor = null;
+        state.adviceFor = state.adviceFor.filter((other) => other !== id);
       }),
 });
 
-export const { flagsSet, longRunSnoozed } = flags.actions;
+export const { flagsSet, measuresSaved, longRunSnoozed } = flags.actions;

@@ -2,7 +2,6 @@ import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { EventEntry, Instant } from "../../data/types";
 import { entryAdded, entryEdited, entryRemoved, journalOpened } from "../changes";
-import { longRunSnoozed } from "./flags";
 
 interface TimersState {
   running: EventEntry[];
@@ -10,25 +9,18 @@ interface TimersState {
   justStopped: EventEntry | null;
   /** When Stop was first tapped, by event id, for a stop that could not be written. */
   failedStops: Record<string, Instant>;
-  /** Home goes to its top for each new entry, where its card or row is. */
-  lastAddedId: string | null;
-  /** Counts the changes that put other controls under the user's finger. */
-  shifts: number;
 }
 
 const initialState: TimersState = {
   running: [],
   justStopped: null,
   failedStops: {},
-  lastAddedId: null,
-  shifts: 0,
 };
 
 function dropCard(state: TimersState, id: string) {
   state.running = state.running.filter((event) => event.id !== id);
   if (state.justStopped?.id === id) state.justStopped = null;
   delete state.failedStops[id];
-  state.shifts++;
 }
 
 function follow(state: TimersState, event: EventEntry) {
@@ -39,7 +31,6 @@ function follow(state: TimersState, event: EventEntry) {
   } else if (event.endAt === null) {
     state.running.push(event);
     state.justStopped = null;
-    state.shifts++;
   } else if (wasRunning) {
     dropCard(state, event.id);
     state.justStopped = event;
@@ -61,19 +52,11 @@ export const timers = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(journalOpened, ({ shifts }, { payload: { running } }) => ({
+      .addCase(journalOpened, (_, { payload: { running } }) => ({
         ...initialState,
         running,
-        shifts,
       }))
       .addCase(entryRemoved, (state, { payload }) => dropCard(state, payload.id))
-      .addCase(entryAdded, (state, { payload }) => {
-        state.lastAddedId = payload.id;
-        state.shifts++;
-      })
-      .addCase(longRunSnoozed, (state) => {
-        state.shifts++;
-      })
       .addMatcher(isAnyOf(entryAdded, entryEdited), (state, { payload }) => {
         if (payload.type === "event") follow(state, payload);
       }),

@@ -1,4 +1,3 @@
-import { callsForAdvice } from "../../data/advice";
 import { utcOffsetAt } from "../../data/days";
 import { cleanText } from "../../data/text";
 import type {
@@ -12,10 +11,11 @@ import type {
 import { deleteEvent, insertEvents, updateEvent } from "../../db/repositories/events";
 import { scrubFile } from "../../db/repositories/journal";
 import { deleteReading, insertReadings, updateReading } from "../../db/repositories/readings";
+import type { Sql } from "../../device/sql";
 import { hasFields } from "../../utils/changedFields";
 import { Refusal } from "../../utils/refusal";
 import { entryAdded, entryEdited, entryRemoved } from "../changes";
-import { flagsSet } from "../slices/flags";
+import { measuresSaved } from "../slices/flags";
 import type { Thunk } from "../store";
 
 function stampNew(id: string, at: Instant, notes: string) {
@@ -35,6 +35,11 @@ function stampEdit(at: Instant | undefined, notes: string | undefined) {
     utcOffsetMin: at === undefined ? undefined : utcOffsetAt(at),
     updatedAt: Date.now(),
   };
+}
+
+/** This takes longer as the journal grows, so the screen doesn't wait for it. */
+function scrubAfterNotesGo(sql: Sql) {
+  scrubFile(sql).catch(() => {});
 }
 
 function stillThere<T>(entry: T | undefined): T {
@@ -62,12 +67,7 @@ export const editEvent =
     if (!hasFields(changed)) return;
     const fields = { ...changed, ...stampEdit(changed.startAt, changed.notes) };
     dispatch(entryEdited(stillThere(await updateEvent(db, id, fields))));
-  };
-
-const adviseOn =
-  ({ id, systolic, diastolic }: Reading): Thunk =>
-  async (dispatch) => {
-    if (callsForAdvice(systolic, diastolic)) dispatch(flagsSet({ adviceFor: id }));
+    if (changed.notes === "") scrubAfterNotesGo(db);
   };
 
 export const addReading =
@@ -80,7 +80,7 @@ export const addReading =
     };
     await insertReadings(db, [reading]);
     dispatch(entryAdded(reading));
-    await dispatch(adviseOn(reading));
+    dispatch(measuresSaved(reading));
   };
 
 export const editReading =
@@ -90,15 +90,14 @@ export const editReading =
     const fields = { ...changed, ...stampEdit(changed.measuredAt, changed.notes) };
     const reading = stillThere(await updateReading(db, id, fields));
     dispatch(entryEdited(reading));
-    if (changed.systolic || changed.diastolic) await dispatch(adviseOn(reading));
+    if (changed.notes === "") scrubAfterNotesGo(db);
+    if (changed.systolic || changed.diastolic) dispatch(measuresSaved(reading));
   };
 
 export const removeEntry =
-  ({ type, id, notes, createdAt, updatedAt }: Entry): Thunk =>
+  ({ type, id, notes }: Entry): Thunk =>
   async (dispatch, _, { db }) => {
     await (type === "event" ? deleteEvent : deleteReading)(db, id);
     dispatch(entryRemoved({ id }));
-    // Scrubbing takes longer as the journal grows, so the screen doesn't wait and Undo needs none.
-    const everHadText = notes !== "" || updatedAt !== createdAt;
-    if (everHadText) scrubFile(db).catch(() => {});
+    if (notes !== "") scrubAfterNotesGo(db);
   };

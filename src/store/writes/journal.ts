@@ -1,4 +1,4 @@
-import { NO_FLAGS, parseFlags } from "../../data/flags";
+import { type Flags, NO_FLAGS, parseFlags } from "../../data/flags";
 import { readRunningEvents } from "../../db/repositories/events";
 import { eraseJournal, seedJournal, scrubFile } from "../../db/repositories/journal";
 import { readKinds } from "../../db/repositories/kinds";
@@ -7,12 +7,13 @@ import { upgradeSchema } from "../../db/upgrade";
 import type { SqlConnection } from "../../device/sql";
 import { explain } from "../../utils/refusal";
 import { journalOpened } from "../changes";
+import { flagsSet } from "../slices/flags";
 import { openingFailed } from "../slices/journal";
 import type { Thunk } from "../store";
 
 /** Never rejects: a journal that won't open is left as it is, and the cause is shown. */
 export const openJournal =
-  ({ keepFlags = true } = {}): Thunk =>
+  (newFlags?: Flags): Thunk =>
   async (dispatch, _, { db, device }) => {
     try {
       await upgradeSchema(db, (sql) => seedJournal(sql, device.locale().uses24HourClock));
@@ -20,7 +21,7 @@ export const openJournal =
         readKinds(db),
         readSettings(db),
         readRunningEvents(db),
-        keepFlags ? device.flagStorage.read().then(parseFlags, () => NO_FLAGS) : NO_FLAGS,
+        newFlags ?? device.flagStorage.read().then(parseFlags, () => NO_FLAGS),
       ]);
       dispatch(journalOpened({ kinds, settings, running, flags }));
     } catch (error) {
@@ -33,10 +34,12 @@ export const openJournal =
 
 /** Changes the whole journal in one transaction, then starts the app's state over from it. */
 export const rewriteJournal =
-  (rewrite: (sql: SqlConnection) => Promise<void>): Thunk =>
+  (rewrite: (sql: SqlConnection) => Promise<void>, flags = NO_FLAGS): Thunk =>
   async (dispatch, _, { db }) => {
     await db.transaction(rewrite);
-    await dispatch(openJournal({ keepFlags: false }));
+    // Saved now, in case the journal then fails to open.
+    dispatch(flagsSet(flags));
+    await dispatch(openJournal(flags));
   };
 
 export const eraseEverything =

@@ -1,7 +1,8 @@
 import { durationInWords } from "../../data/duration";
-import { quickEntryNews } from "../../data/entryText";
+import { newEventNews } from "../../data/entryText";
 import { stopTime } from "../../data/timing";
 import type { EventEntry, EventKind } from "../../data/types";
+import { acknowledge } from "../../device/acknowledge";
 import { selectKind } from "../slices/journal";
 import { selectKindIsRunning, stopFailed } from "../slices/timers";
 import { undoOffered } from "../slices/undo";
@@ -11,27 +12,29 @@ import { addEvent, editEvent } from "./entries";
 /** A second tap this soon on the same quick button is a tremor. */
 const REPEAT_MS = 1000;
 
+/** Starts take turns, so each sees those that were still being written when it was tapped. */
+const unlessRunning =
+  (kindId: string, start: () => Promise<void>): Thunk =>
+  (_, getState, { starts }) =>
+    starts.runExclusive(async () => {
+      if (!selectKindIsRunning(getState(), kindId)) await start();
+    });
+
 /** One tap: starts a timed kind or logs an untimed one, and offers Undo. */
 export const quickEntry =
-  (kind: EventKind): Thunk =>
-  async (dispatch, getState, { device }) => {
+  ({ id: kindId, name, isTimed }: EventKind): Thunk =>
+  (dispatch, getState, { device }) => {
     const now = Date.now();
-    const last = getState().undo;
-    const isRepeat = last?.kindId === kind.id && Math.abs(now - last.startAt) < REPEAT_MS;
-    if (isRepeat || selectKindIsRunning(getState(), kind.id)) return;
-
-    const event = await dispatch(
-      addEvent({
-        kindId: kind.id,
-        startAt: now,
-        endAt: kind.isTimed ? null : now,
-        severity: null,
-        notes: "",
+    return dispatch(
+      unlessRunning(kindId, async () => {
+        const last = getState().undo;
+        if (last?.kindId === kindId && Math.abs(now - last.startAt) < REPEAT_MS) return;
+        const times = { startAt: now, endAt: isTimed ? null : now };
+        const event = await dispatch(addEvent({ ...times, kindId, severity: null, notes: "" }));
+        dispatch(undoOffered(event));
+        acknowledge(device, newEventNews(event, name));
       }),
     );
-    dispatch(undoOffered(event));
-    device.haptic();
-    device.screenReader.announce(quickEntryNews(event, kind.name));
   };
 
 export const stopEvent =
@@ -50,15 +53,15 @@ export const stopEvent =
       throw error;
     }
     const name = selectKind(getState(), event.kindId)?.name;
-    device.haptic();
-    device.screenReader.announce(`${name} stopped after ${durationInWords(endAt - event.startAt)}`);
+    acknowledge(device, `${name} stopped after ${durationInWords(endAt - event.startAt)}`);
   };
 
 export const resumeEvent =
   ({ id, kindId }: EventEntry): Thunk =>
-  async (dispatch, getState, { device }) => {
-    if (selectKindIsRunning(getState(), kindId)) return;
-    await dispatch(editEvent(id, { endAt: null }));
-    device.haptic();
-    device.screenReader.announce(`${selectKind(getState(), kindId)?.name} resumed`);
-  };
+  (dispatch, getState, { device }) =>
+    dispatch(
+      unlessRunning(kindId, async () => {
+        await dispatch(editEvent(id, { endAt: null }));
+        acknowledge(device, `${selectKind(getState(), kindId)?.name} resumed`);
+      }),
+    );
