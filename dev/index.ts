@@ -2,6 +2,7 @@
 import "@expo/metro-runtime";
 import "../src/styles/unistyles";
 import "./preview.css";
+import "./touchHabits";
 import { startApp } from "../src/startApp";
 import { hasLargeText, scaleText } from "./panel/textSize";
 import { PreviewPage } from "./PreviewPage";

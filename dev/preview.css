@@ -40,6 +40,11 @@ textarea {
   outline: none;
 }
 
+/* A tap's place is given in the window, which the app fills only on a phone. */
+#tap-shield {
+  position: fixed;
+}
+
 /* A covered screen must keep its size, or FlashList sees no end to its room and mounts every row. */
 [aria-hidden="true"][style*="display: none"] {
   display: flex !important;

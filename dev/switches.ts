@@ -1,29 +1,19 @@
 import { useSyncExternalStore } from "react";
 
+import { watchedValue } from "../src/utils/watchedValue";
+
 /** The state of the make-believe phone, which the panel and the browser tests change. */
-export const switches = {
-  current: {
-    failNextWrite: false,
-    denyNotifications: false,
-    screenReaderOn: false,
-    scheduledReminder: "off",
-  },
-};
+export const switches = watchedValue({
+  failNextWrite: false,
+  denyNotifications: false,
+  screenReaderOn: false,
+  scheduledReminder: "off",
+});
 
-export type Switches = typeof switches.current;
-
-const listeners = new Set<() => void>();
-
-export function setSwitches(changed: Partial<Switches>) {
-  switches.current = { ...switches.current, ...changed };
-  listeners.forEach((listener) => listener());
+export function setSwitches(changed: Partial<ReturnType<typeof switches.get>>) {
+  switches.set({ ...switches.get(), ...changed });
 }
 
-function subscribe(listener: () => void) {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
-
-export function useSwitches(): Switches {
-  return useSyncExternalStore(subscribe, () => switches.current);
+export function useSwitches() {
+  return useSyncExternalStore(switches.subscribe, switches.get);
 }

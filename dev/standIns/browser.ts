@@ -3,14 +3,14 @@ import { randomUUID } from "expo-crypto";
 
 import type { Device } from "../../src/device/device";
 import { flagStorage } from "../../src/device/expo/flagStorage";
-import { locale } from "../../src/device/expo/locale";
 import { setSwitches, switches } from "../switches";
 import { DateInput } from "./DateInput";
 import { files, printer } from "./files";
+import { locale } from "./locale";
 import { screenReader } from "./screenReader";
 import { openPreviewDatabase } from "./sql";
 
-const notificationsAllowed = async () => !switches.current.denyNotifications;
+const notificationsAllowed = async () => !switches.get().denyNotifications;
 
 /** The phone's own adapters where they work in a browser, and stand-ins where they don't. */
 export const browser: Device = {
@@ -35,5 +35,6 @@ export const browser: Device = {
     document.documentElement.style.colorScheme = appearance === "system" ? "" : appearance;
   },
   hideSplash() {},
-  restart: () => location.reload(),
+  // Tried until it happens, since the router's own step back in history can cancel a reload.
+  restart: () => void setInterval(() => location.reload(), 1000),
 };

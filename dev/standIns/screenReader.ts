@@ -11,7 +11,7 @@ declare global {
 
 export const screenReader: ScreenReader = {
   // A page can't tell.
-  isOn: async () => switches.current.screenReaderOn,
+  isOn: async () => switches.get().screenReaderOn,
   announce: (text) => document.ariaNotify?.(text),
   holdFocus(sheet) {
     const dialog = sheet as unknown as HTMLElement;

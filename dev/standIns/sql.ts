@@ -5,20 +5,26 @@ import { setSwitches, switches } from "../switches";
 
 let claimed = false;
 
-/** A browser lets one tab at a time open the database. A tab that is reloading gets a moment to let go. */
-function claimJournal(): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const holdUntilClosed = () => new Promise(() => resolve());
-    navigator.locks
-      .request("journal", { signal: AbortSignal.timeout(1500) }, holdUntilClosed)
-      .catch(() =>
-        reject(new Refusal("The preview is open in another tab. Close that tab first.")),
-      );
+/** A browser lets one tab at a time open the database. The lock is held until this tab closes. */
+function tryClaim(): Promise<boolean> {
+  return new Promise((resolve) => {
+    void navigator.locks.request("journal", { ifAvailable: true }, (lock) => {
+      resolve(lock !== null);
+      return lock && new Promise(() => {});
+    });
   });
 }
 
+async function claimJournal() {
+  if (await tryClaim()) return;
+  // A tab that is closing or reloading gets a moment to let go.
+  await new Promise((resolve) => setTimeout(resolve, 1000));
+  if (!(await tryClaim()))
+    throw new Refusal("The preview is open in another tab, which must be closed first.");
+}
+
 function failIfAsked(statement: string) {
-  if (!switches.current.failNextWrite || !/^\s*(INSERT|UPDATE|DELETE)/.test(statement)) return;
+  if (!switches.get().failNextWrite || !/^\s*(INSERT|UPDATE|DELETE)/.test(statement)) return;
   setSwitches({ failNextWrite: false });
   throw new Error("database or disk is full");
 }

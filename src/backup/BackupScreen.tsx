@@ -3,7 +3,6 @@ import { Card } from "../components/base/Card";
 import { Passage } from "../components/base/Passage";
 import { JobProgress } from "../components/feedback/ProgressBar";
 import { BackButton } from "../components/frames/BackButton";
-import { Confirmation } from "../components/frames/Confirmation";
 import { Screen } from "../components/frames/Screen";
 import { ScreenTitle } from "../components/frames/ScreenTitle";
 import { Sheet } from "../components/frames/Sheet";
@@ -12,6 +11,7 @@ import { useEntryCountQuery } from "../store/reads";
 import { LastBackup } from "./LastBackup";
 import { Outcome } from "./Outcome";
 import { RestoreOffer } from "./RestoreOffer";
+import { SavedQuestion } from "./SavedQuestion";
 import { useBackingUp } from "./useBackingUp";
 import { useRestoring } from "./useRestoring";
 
@@ -22,6 +22,10 @@ export function BackupScreen() {
   const { chooseFile, offer, replaceAll } = useRestoring(job);
   const { data: entriesHere } = useEntryCountQuery();
   const busy = job.status !== null;
+  const question = backingUp.isAsking && <SavedQuestion onAnswer={backingUp.answer} />;
+  const news = job.outcome ? <Outcome text={job.outcome} /> : question;
+  // On a new phone, the thing to do here is restore.
+  const isEmpty = entriesHere === 0;
 
   return (
     <Screen
@@ -32,18 +36,24 @@ export function BackupScreen() {
         ) : (
           <>
             <BackButton />
-            <Button large grow label="Restore" onPress={chooseFile} />
+            <Button
+              large
+              grow
+              look={isEmpty ? "primary" : "plain"}
+              label="Restore"
+              onPress={chooseFile}
+            />
           </>
         )
       }
     >
       <ScreenTitle eyebrow="Settings">Backup & restore</ScreenTitle>
-      {job.outcome && !offer.isOpen && <Outcome text={job.outcome} />}
+      {!offer.isOpen && news}
       <Card raised>
         <LastBackup entriesHere={entriesHere} />
         <Button
           large
-          look="primary"
+          look={isEmpty ? "plain" : "primary"}
           label="Create backup"
           disabled={busy}
           onPress={backingUp.share}
@@ -64,20 +74,13 @@ export function BackupScreen() {
             backup={offer.subject}
             entriesHere={entriesHere}
             job={job}
+            news={news}
             onBackUp={backingUp.share}
             onCancel={offer.close}
             onReplace={replaceAll}
           />
         )}
       </Sheet>
-      <Confirmation
-        control={backingUp.question}
-        title="Did you save the file?"
-        message="Ebbnote can’t see what you chose. It counts as your last backup only if you say so."
-        cancel="Not yet"
-        confirm="Yes"
-        onConfirm={backingUp.confirmSaved}
-      />
     </Screen>
   );
 }

@@ -30,8 +30,8 @@ export function LastBackup({ entriesHere }: { entriesHere: number | undefined })
       <Label text="Last backup" />
       <AppText as="title">{at === null ? "Never" : formatDate(dayOf(at))}</AppText>
       <AppText as="small" tone="muted">
-        {at !== null && restored
-          ? "The journal has been restored since."
+        {restored
+          ? `This journal was restored from a file${at === null ? "" : " after that"}.`
           : describeUnsaved(at === null ? entriesHere : changed, at !== null)}
       </AppText>
     </View>

@@ -1,4 +1,5 @@
 import { extent } from "d3-array";
+import type { ReactNode } from "react";
 
 import { Button } from "../components/base/Button";
 import { Group } from "../components/base/Group";
@@ -12,7 +13,6 @@ import type { Job } from "../hooks/useJob";
 import { useAppSelector } from "../hooks/useStore";
 import { selectRunning } from "../store/slices/timers";
 import { countOfEntries, formatCount } from "../utils/counts";
-import { Outcome } from "./Outcome";
 import type { Backup } from "./readBackup";
 import { sizeOf } from "./restoreBackup";
 
@@ -36,13 +36,24 @@ interface Props {
   backup: Backup;
   entriesHere: number | undefined;
   job: Job;
+  /** What a backup made from here has to say. */
+  news: ReactNode;
   onBackUp: () => void;
   onCancel: () => void;
   onReplace: (backup: Backup) => void;
 }
 
-export function RestoreOffer({ backup, entriesHere, job, onBackUp, onCancel, onReplace }: Props) {
+export function RestoreOffer({
+  backup,
+  entriesHere,
+  job,
+  news,
+  onBackUp,
+  onCancel,
+  onReplace,
+}: Props) {
   const running = useAppSelector(selectRunning).length;
+  const timers = backup.events.filter(({ endAt }) => endAt === null).length;
   const choice = (
     <>
       <Button large oneOf={2} label="Cancel" onPress={onCancel} />
@@ -54,22 +65,21 @@ export function RestoreOffer({ backup, entriesHere, job, onBackUp, onCancel, onR
       error={job.error}
       actions={job.status ? <JobProgress {...job.status} onCancel={job.cancel} /> : choice}
     >
+      {news}
       <Group>
         <FigureRow label="Entries" figure={formatCount(sizeOf(backup))} />
+        {timers > 0 && <FigureRow label="Still running" figure={formatCount(timers)} />}
         <FigureRow label="Dates" figure={describeDates(backup)} />
         <FigureRow label="App version" figure={backup.appVersion} />
       </Group>
       <Notice quiet={entriesHere === 0} text={describeLoss(entriesHere, running)} />
-      {entriesHere !== 0 &&
-        (job.outcome ? (
-          <Outcome text={job.outcome} />
-        ) : (
-          <Button
-            label="Back up this phone first"
-            disabled={job.status !== null}
-            onPress={onBackUp}
-          />
-        ))}
+      {entriesHere !== 0 && (
+        <Button
+          label="Back up this phone first"
+          disabled={job.status !== null}
+          onPress={onBackUp}
+        />
+      )}
     </SheetBody>
   );
 }

@@ -1,10 +1,12 @@
+import { useState } from "react";
+
 import type { Instant } from "../data/types";
 import { useDevice } from "../hooks/useDevice";
 import type { Job } from "../hooks/useJob";
-import { useSheet } from "../hooks/useSheet";
 import { useAppDispatch } from "../hooks/useStore";
 import { flagsSet } from "../store/slices/flags";
 import { editSettings } from "../store/writes/settings";
+import { Refusal } from "../utils/refusal";
 import { createBackup } from "./createBackup";
 
 const BACKING_UP = {
@@ -21,10 +23,13 @@ const NOTING = {
 export function useBackingUp(job: Job) {
   const dispatch = useAppDispatch();
   const { files } = useDevice();
-  const question = useSheet<Instant>();
+  const [sharedAt, setSharedAt] = useState<Instant | null>(null);
 
   async function noteSaved(lastBackupAt: Instant) {
-    await dispatch(editSettings({ lastBackupAt }));
+    setSharedAt(null);
+    await dispatch(editSettings({ lastBackupAt })).catch(() =>
+      Promise.reject(new Refusal(NOTING.failure)),
+    );
     dispatch(flagsSet({ restoredSinceBackup: false }));
     return "Backup saved";
   }
@@ -34,7 +39,7 @@ export function useBackingUp(job: Job) {
       const { file, at } = await dispatch(createBackup(progress));
       await files.share(file);
       // The share sheet doesn't say whether it was cancelled.
-      question.open(at);
+      setSharedAt(at);
     });
 
   const saveToFolder = () =>
@@ -46,10 +51,10 @@ export function useBackingUp(job: Job) {
       return noteSaved(at);
     });
 
-  return {
-    share,
-    saveToFolder,
-    question,
-    confirmSaved: () => job.run(NOTING, () => noteSaved(question.subject!)),
-  };
+  function answer(saved: boolean) {
+    if (saved && sharedAt !== null) void job.run(NOTING, () => noteSaved(sharedAt));
+    else setSharedAt(null);
+  }
+
+  return { share, saveToFolder, isAsking: sharedAt !== null, answer };
 }

@@ -7,6 +7,7 @@ import { Canvas } from "../components/frames/Canvas";
 import { DeadEnd } from "../components/frames/DeadEnd";
 import { Screen } from "../components/frames/Screen";
 import { ScreenTitle } from "../components/frames/ScreenTitle";
+import { useAppSelector } from "../hooks/useStore";
 import { useEntryQuery } from "../store/reads";
 import { EventDetail } from "./event/EventDetail";
 import { ReadingDetail } from "./reading/ReadingDetail";
@@ -19,15 +20,19 @@ export function EntryDetailScreen() {
   if (stored && stored !== lastSeen) setLastSeen(stored);
   const entry = stored ?? (lastSeen?.id === id ? lastSeen : undefined);
 
-  if (entry?.type === "event") return <EventDetail key={id} event={entry} />;
-  if (entry?.type === "reading") return <ReadingDetail key={id} reading={entry} />;
-  if (stored === null)
+  const generation = useAppSelector((state) => state.journal.generation);
+  const [openedIn] = useState(generation);
+
+  if (generation !== openedIn || (!entry && stored === null)) {
     return (
       <DeadEnd
         title="This entry isn’t here"
         text="It may have been deleted, or replaced by a restore."
       />
     );
+  }
+  if (entry?.type === "event") return <EventDetail key={id} event={entry} />;
+  if (entry?.type === "reading") return <ReadingDetail key={id} reading={entry} />;
   if (!isError) return <Canvas />;
   return (
     <Screen actions={<BackButton />}>

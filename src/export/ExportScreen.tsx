@@ -76,8 +76,8 @@ export function ExportScreen() {
               grow
               look="primary"
               label="Generate"
-              disabled={!isValid}
-              onPress={() => problem ?? generate()}
+              disabled={!isValid || problem !== undefined}
+              onPress={generate}
             />
           </>
         )

@@ -2,6 +2,7 @@ import { Button } from "../components/base/Button";
 import { Message } from "../components/feedback/Message";
 import type { Selection } from "../data/range";
 import { useAppDispatch } from "../hooks/useStore";
+import { useOldestEntryQuery } from "../store/reads";
 import { historyFiltersCleared } from "../store/slices/filters";
 
 export function NoResults({
@@ -10,17 +11,21 @@ export function NoResults({
   selection: Selection;
 }) {
   const dispatch = useAppDispatch();
-  if (range === "all" && !topicIds && !minSeverity) {
-    return (
-      <Message
-        title="No entries yet"
-        text="What you record in the Journal is counted and charted here."
-      />
-    );
-  }
+  const { data: oldest } = useOldestEntryQuery();
+  if (oldest === undefined) return null;
+
+  const words = oldest
+    ? { title: "No entries match", text: "Try a longer range, more kinds or any severity." }
+    : {
+        title: "Nothing to count yet",
+        text: "What you record in the Journal is counted and charted here.",
+      };
+  const isFiltered = range !== "all" || topicIds !== undefined || minSeverity !== undefined;
   return (
-    <Message title="No entries match" text="Try a longer range, more kinds or any severity.">
-      <Button large label="Clear filters" onPress={() => dispatch(historyFiltersCleared())} />
+    <Message {...words}>
+      {isFiltered && (
+        <Button large label="Clear filters" onPress={() => dispatch(historyFiltersCleared())} />
+      )}
     </Message>
   );
 }

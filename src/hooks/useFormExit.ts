@@ -18,6 +18,19 @@ interface Draft<Problems extends object = object> {
   news?: string;
 }
 
+const FIELD_NAMES: Record<string, string> = {
+  startAt: "start",
+  endAt: "end",
+  measuredAt: "time",
+  kindId: "kind",
+};
+
+/** Names the first field with a problem, which may have been scrolled out of sight. */
+function pointTo(problems: object): string | undefined {
+  const field = Object.entries(problems).find(([, problem]) => problem)?.[0];
+  return field && `Not saved. Check the ${FIELD_NAMES[field] ?? field}.`;
+}
+
 export type FormExit = ReturnType<typeof useFormExit>;
 
 /** The ways out of a form: Save checks, writes and leaves; any other asks before losing changes. */
@@ -58,7 +71,7 @@ export function useFormExit<Problems extends object>(draft: Draft<Problems>) {
     finish,
     problems,
     abandon,
-    error: hasFields(problems) ? "Not saved. Check the fields above." : error,
+    error: pointTo(problems) ?? error,
     discarding,
   };
 }

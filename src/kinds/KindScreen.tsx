@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
+import { StyleSheet } from "react-native-unistyles";
 
+import { AppText } from "../components/base/AppText";
 import { Group } from "../components/base/Group";
 import { SectionHeading } from "../components/base/Label";
 import { InlineError } from "../components/feedback/InlineError";
@@ -84,6 +86,7 @@ function KindForm({ stored }: { stored: EventKind | undefined }) {
           autoFocus={!stored}
           invalid={exit.problems.name !== undefined}
           value={values.name}
+          style={styles.name}
           onChangeText={(name) => change({ name })}
         />
       </ScreenTitle>
@@ -93,7 +96,7 @@ function KindForm({ stored }: { stored: EventKind | undefined }) {
       <Group>
         <ToggleRow
           label="Timed"
-          detail={running ? "Can’t be changed while it is running" : "Has a start and an end"}
+          detail="Has a start and an end"
           on={values.isTimed}
           disabled={running}
           onChange={(isTimed) => change({ isTimed })}
@@ -111,6 +114,11 @@ function KindForm({ stored }: { stored: EventKind | undefined }) {
           onChange={(asksSeverity) => change({ asksSeverity })}
         />
       </Group>
+      {running && (
+        <AppText as="small" tone="muted" centered>
+          Timed can’t be changed while this kind is running.
+        </AppText>
+      )}
       {stored && (
         <Retirement
           kind={stored}
@@ -123,3 +131,7 @@ function KindForm({ stored }: { stored: EventKind | undefined }) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  name: { borderBottomWidth: 1, borderColor: theme.colors.track },
+}));

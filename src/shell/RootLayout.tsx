@@ -9,25 +9,28 @@ import { useDevice } from "../hooks/useDevice";
 import { useAppDispatch, useAppSelector } from "../hooks/useStore";
 import { openJournal } from "../store/writes/journal";
 import { Screens } from "./Screens";
+import { TapShield } from "./TapShield";
 
 export function RootLayout() {
+  const isOpen = useAppSelector((state) => state.journal.generation > 0);
   return (
     <GestureHandlerRootView>
       <KeyboardProvider preload={false}>
         <BottomSheetProvider>
-          <WhenOpen />
+          <WhenOpen isOpen={isOpen} />
         </BottomSheetProvider>
+        {isOpen && <TapShield />}
       </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }
 
 /** Holds the screens back until the journal is open, so none shows an empty state by mistake. */
-function WhenOpen() {
+function WhenOpen({ isOpen }: { isOpen: boolean }) {
   const dispatch = useAppDispatch();
   const device = useDevice();
   const failure = useAppSelector((state) => state.journal.failure);
-  const loading = useAppSelector((state) => state.journal.generation === 0) && failure === null;
+  const loading = !isOpen && failure === null;
 
   useEffect(() => {
     if (!loading) device.hideSplash();
@@ -38,7 +41,7 @@ function WhenOpen() {
   return (
     <DeadEnd
       title="Your journal couldn’t be opened"
-      text={`${failure} It has been left as it is.`}
+      text={`${failure} Your journal has been left as it is.`}
       onRetry={() => dispatch(openJournal())}
     />
   );

@@ -3,7 +3,6 @@ import { StatusBar } from "react-native";
 
 import { useStillness } from "../hooks/useStillness";
 import { themes } from "../styles/themes";
-import { TapShield } from "./TapShield";
 import { useAppearance } from "./useAppearance";
 import { useUpkeep } from "./useUpkeep";
 
@@ -27,7 +26,6 @@ export function Screens() {
           fullScreenGestureEnabled: false,
         }}
       />
-      <TapShield />
     </ThemeProvider>
   );
 }

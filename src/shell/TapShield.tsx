@@ -1,33 +1,51 @@
-import { useEffect, useState } from "react";
+import { useEffect, useState, useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { lastTap } from "../components/base/Tappable";
 import { useAppSelector } from "../hooks/useStore";
 import type { State } from "../store/store";
 
 const SETTLING_MS = 500;
+/** How far from the first tap a tremor's next one may land. */
+const REACH = 32;
 
-/** Changes whenever other controls come to lie under the user's finger. */
+/** Changes whenever Home's cards or rows move. */
 function selectLayout({ timers, recent, flags }: State): string {
   const cards = [...timers.running, timers.justStopped].map((event) => event?.id);
   return JSON.stringify([cards, recent, flags.snoozedUntil]);
 }
 
-/** Takes the next taps of a shaking hand after a start, a stop or a save. */
-export function TapShield() {
-  const layout = useAppSelector(selectLayout);
-  const [settled, setSettled] = useState(layout);
-
+function useJustChanged(value: unknown): boolean {
+  const [settled, setSettled] = useState(value);
   useEffect(() => {
-    const timeout = setTimeout(() => setSettled(layout), SETTLING_MS);
+    const timeout = setTimeout(() => setSettled(value), SETTLING_MS);
     return () => clearTimeout(timeout);
-  }, [layout]);
+  }, [value]);
+  return settled !== value;
+}
 
-  if (settled === layout) return null;
+/**
+ * Takes the extra taps of a shaking hand, which would hit whatever has come to lie under it. It
+ * covers the spot of every tap for a moment, and the whole screen after a start, a stop or a save.
+ */
+export function TapShield() {
+  const tap = useSyncExternalStore(lastTap.subscribe, lastTap.get);
+  const tapped = useJustChanged(tap);
+  const moved = useJustChanged(useAppSelector(selectLayout));
+  if (!tapped && !moved) return null;
+
+  const spot = {
+    position: "absolute",
+    left: tap.x - REACH,
+    top: tap.y - REACH,
+    width: 2 * REACH,
+    height: 2 * REACH,
+  } as const;
   return (
     <View
-      collapsable={false}
+      nativeID="tap-shield"
       onStartShouldSetResponder={() => true}
-      style={StyleSheet.absoluteFill}
+      style={moved ? StyleSheet.absoluteFill : spot}
     />
   );
 }

@@ -121,7 +121,7 @@ const CHECKS = {
     async function backUp() {
       await app.tap("Create backup");
       const file = await app.takeShared();
-      await app.answer("Did you save the file?", "Yes");
+      await app.tap("Yes");
       return file;
     }
     const journal = sampleJournal(NOW).event("Migraine", NOW - HOUR, null);
@@ -164,9 +164,8 @@ const CHECKS = {
 
 test.describe("11. with the browser offline:", () => {
   for (const [name, check] of Object.entries(CHECKS)) {
-    test(name, async ({ app, context, browser }) => {
-      await app.page.evaluate(() => document.fonts.ready);
-      await context.setOffline(true);
+    test(name, async ({ app, browser }) => {
+      await app.goOffline();
       await check(app, browser);
     });
   }
@@ -181,8 +180,7 @@ test.describe("11. with the browser offline:", () => {
         const app = drive(await context.newPage(), origin);
         await app.page.clock.setFixedTime(time);
         await app.open();
-        await app.page.evaluate(() => document.fonts.ready);
-        await context.setOffline(true);
+        await app.goOffline();
         await act(app);
       } finally {
         await kill();

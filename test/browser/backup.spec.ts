@@ -14,7 +14,7 @@ test("Last backup moves only when the file is known to be saved, and counts chan
 }) => {
   await app.tap("Create backup");
   await app.answer("Share", "Close");
-  await app.answer("Did you save the file?", "Not yet");
+  await app.tap("Not yet");
   await expect(app.text("Never")).toBeVisible();
 
   await app.tap("Save to a folder");
@@ -32,7 +32,7 @@ test("the summary says what comes and what goes, and offers a backup first", asy
   await expect(app.error("It is empty.")).toBeVisible();
   await app.chooseBackup(VERSION_1);
   await expect(app.sheet(OFFER)).toContainText(
-    "Entries8Dates30 Sep 2026 to 31 Oct 2026App version1.0.0",
+    "Entries8Still running1Dates30 Sep 2026 to 31 Oct 2026App version1.0.0",
   );
   await expect(app.sheet(OFFER)).toContainText(
     "This removes the 42 entries on this phone, 1 of them still running.",
@@ -40,10 +40,10 @@ test("the summary says what comes and what goes, and offers a backup first", asy
 
   await app.tap("Back up this phone first");
   expect(JSON.parse((await app.takeShared()).text).events).toHaveLength(28);
-  await app.answer("Did you save the file?", "Yes");
+  await app.tap("Yes");
   await app.answer(OFFER, "Replace all");
   await expect(app.text("8 entries restored")).toBeVisible();
-  await expect(app.text("The journal has been restored since.")).toBeVisible();
+  await expect(app.text("This journal was restored from a file after that.")).toBeVisible();
   await app.tap("Back");
   await expect(app.button(/^Stop/)).toHaveAccessibleName("Stop Asthma attack");
   await expect(app.heading("Yesterday")).toBeHidden();
@@ -55,8 +55,8 @@ test("a restore that fails says so, and Cancel leaves the journal as it was", as
   await app.tap("Replace all");
   await expect(app.error("your journal is as it was")).toBeVisible();
   await app.answer(OFFER, "Cancel");
-  await app.open("/backup");
-  await expect(app.text("42 entries not backed up")).toBeVisible();
+  await app.open("/erase");
+  await expect(app.text("your 42 entries")).toBeVisible();
 });
 
 test("cancelling the picker does nothing", async ({ app, page }) => {

@@ -9,6 +9,8 @@ test("Just ended, lasted 30 s keeps the seconds", async ({ app, page }) => {
   await app.tap("New entry");
   await app.radio("Vertigo").click();
   await app.radio("Past event").click();
+  await app.tap("Save");
+  await expect(app.error("Choose when it started")).toBeVisible();
   await app.checkbox("30 s").click();
   await app.tap("Save");
   await expect(app.rows()).toHaveAccessibleName("Vertigo, 07:41, 30 seconds");

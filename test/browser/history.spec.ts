@@ -68,7 +68,7 @@ test("Export takes over the range and kinds, not the severity, and its preset is
 
   await app.checkbox("Vertigo").click();
   await expect(app.error("Nothing to export in this range")).toBeVisible();
-  await app.tap("Generate");
+  await expect(app.button("Generate")).toBeDisabled();
   await app.checkbox("Vertigo").click();
   await app.radio("90 days").click();
   await expect(app.text("2 entries, as")).toBeVisible();

@@ -36,6 +36,14 @@ test.describe("with shaking hands", () => {
     await expect(app.timers).toHaveCount(0);
   });
 
+  test("a second tap never reaches the screen that the first one opened", async ({ app }) => {
+    await tremble(app, "New entry", 3);
+    await tremble(app, "Close", 2);
+    await expect(app.heading("No entries yet")).toBeVisible();
+    await tremble(app, "Blood pressure", 3);
+    await expect(app.field("Systolic")).toBeFocused();
+  });
+
   test("a second tap on one Stop doesn't stop the event that moves up", async ({ app }) => {
     await app.load(
       runningFor(HOUR)
@@ -73,6 +81,8 @@ test("Adjust times shows its result before Save, and offers no end before the st
   await app.tap("Adjust times");
   await app.checkbox("15 min", app.group("Started earlier, by")).click();
   await expect(app.sheet("Adjust times")).toContainText(/Today 05:57.*Still running.*3:4[45]/);
+  await app.tap("Close");
+  await app.answer("Discard your changes?", "Keep editing");
   await app.answer("Adjust times", "Save");
   await expect(app.text("since 05:57")).toBeVisible();
 

@@ -28,11 +28,18 @@ export function drive(page, url) {
       await page.goto(url + path);
       await page.getByRole("main").getByRole("heading").first().waitFor();
     },
+    async goOffline() {
+      // The browser asks for the favicon again at each change of address.
+      await page.evaluate(() =>
+        Promise.all([document.fonts.ready, fetch("/favicon.ico").then((icon) => icon.blob())]),
+      );
+      await page.context().setOffline(true);
+    },
     tap: (name, within?) => app.button(name, within).click(),
     tab: (name) => page.getByRole("tab", { name }).click(),
     load: (journal) => page.evaluate((text) => window.preview.load(text), JSON.stringify(journal)),
     flip: (switches) => page.evaluate((changed) => window.preview.setSwitches(changed), switches),
-    switches: () => page.evaluate(() => window.preview.switches.current),
+    switches: () => page.evaluate(() => window.preview.switches.get()),
 
     /** Taps a button in a sheet, and waits for the sheet to go. */
     async answer(title, name) {

@@ -6,7 +6,7 @@ import sirv from "sirv";
 export const PREVIEW_FOLDER = "dev/dist";
 
 export async function servePreview() {
-  const server = createServer(sirv(PREVIEW_FOLDER, { single: true, etag: true })).listen(
+  const server = createServer(sirv(PREVIEW_FOLDER, { single: true, maxAge: 3600 })).listen(
     0,
     "127.0.0.1",
   );

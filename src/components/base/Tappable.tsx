@@ -3,6 +3,10 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "
 import { StyleSheet } from "react-native-unistyles";
 
 import { size } from "../../styles/tokens";
+import { watchedValue } from "../../utils/watchedValue";
+
+/** Where in the window a control was last tapped. */
+export const lastTap = watchedValue({ x: 0, y: 0 });
 
 interface Props extends Omit<PressableProps, "style" | "onPress"> {
   onPress: () => void;
@@ -16,7 +20,11 @@ export function Tappable({ onPress, style, ...props }: Props) {
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={({ nativeEvent: { pageX: x, pageY: y } }) => {
+        // A key press has no place.
+        if (x && y) lastTap.set({ x, y });
+        onPress();
+      }}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
       style={[styles.target, style, pressed && styles.pressed, props.disabled && styles.disabled]}

@@ -4,7 +4,7 @@ import type { FormExit } from "../../hooks/useFormExit";
 import { Button } from "../base/Button";
 import { DraftBoundary } from "../feedback/DraftBoundary";
 import { BackButton } from "./BackButton";
-import { Confirmation } from "./Confirmation";
+import { DiscardQuestion } from "./DiscardQuestion";
 import { Screen } from "./Screen";
 
 interface Props {
@@ -28,15 +28,7 @@ export function FormScreen({ exit, isNew, extraAction, children }: Props) {
       }
     >
       <DraftBoundary>{children}</DraftBoundary>
-      <Confirmation
-        destructive
-        control={exit.discarding}
-        title="Discard your changes?"
-        message="What you have entered here hasn’t been saved."
-        cancel="Keep editing"
-        confirm="Discard"
-        onConfirm={() => exit.discarding.subject?.()}
-      />
+      <DiscardQuestion control={exit.discarding} />
     </Screen>
   );
 }

@@ -21,6 +21,8 @@ interface Props {
   tall?: boolean;
   /** Can't be closed for now. */
   locked?: boolean;
+  /** Closing asks a question first, so it can't be dragged away. */
+  asksFirst?: boolean;
   /** Mounted afresh at each opening. */
   children: ReactNode;
 }
@@ -35,14 +37,14 @@ function Surface() {
 }
 
 function OpenedSheet(props: Props) {
-  const { control, tall, locked = false } = props;
+  const { control, tall, locked = false, asksFirst } = props;
   const { theme, rt } = useUnistyles();
   const still = useStillness();
   return (
     <ModalBottomSheet
       lazy
       index={control.isOpen ? 1 : 0}
-      detents={[{ value: 0, programmatic: locked }, tall ? "100%" : "content"]}
+      detents={[{ value: 0, programmatic: asksFirst || locked }, tall ? "100%" : "content"]}
       onIndexChange={(index) => index === 0 && control.close()}
       // Android's Back, a tap outside, Escape, or a screen reader's dismiss gesture.
       onCloseRequest={() => locked || control.close()}

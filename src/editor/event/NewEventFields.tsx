@@ -61,6 +61,7 @@ export function NewEventFields({ draft: { kinds, kind, values, change }, problem
         <Group>
           <MomentRow
             label={hasEnd ? "Start" : "Time"}
+            unset={hasEnd ? "Choose" : undefined}
             clock={clock}
             of={times}
             value={startAt}

@@ -5,7 +5,7 @@ import type { EventFields, EventKind, Instant } from "../../data/types";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { selectKinds } from "../../store/slices/journal";
 import { addEvent } from "../../store/writes/entries";
-import { eventProblems } from "./eventProblems";
+import { type EventProblems, eventProblems } from "./eventProblems";
 
 /** A null time stands for the moment of the tap on Save. */
 interface NewEvent {
@@ -43,8 +43,10 @@ export function useNewEvent() {
     values,
     change: (changes: Partial<NewEvent>) => setValues((current) => ({ ...current, ...changes })),
     isChanged: values.notes !== "" || (values.severity ?? values.startAt ?? values.endAt) !== null,
-    check(now: Instant) {
+    check(now: Instant): EventProblems {
       if (!kind) return { kindId: NO_KINDS };
+      if (kind.isTimed && values.isPast && values.startAt === null)
+        return { startAt: "Choose when it started, or how long it lasted." };
       const fields = toFields(values, kind, now);
       return eventProblems(fields, fields, now);
     },

@@ -8,6 +8,7 @@ body {
   color: #0C0A09;
   -webkit-text-size-adjust: none;
 }
+@page { @bottom-right { content: counter(page) " of " counter(pages); font: 7.5pt sans-serif; color: #57534D; } }
 header { display: flex; align-items: baseline; justify-content: space-between; margin-bottom: 4pt; }
 header span { width: 170pt; border-bottom: 0.5pt solid #57534D; }
 h1 { font-size: 19pt; font-weight: 500; }

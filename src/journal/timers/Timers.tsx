@@ -36,11 +36,14 @@ export function Timers({ clock }: { clock: Clock }) {
           onAdjust={adjusting.open}
         />
       )}
-      <Sheet control={adjusting} title="Adjust times">
-        {adjusting.subject && (
-          <AdjustTimes event={adjusting.subject} clock={clock} onDone={adjusting.close} />
-        )}
-      </Sheet>
+      {adjusting.subject && (
+        <AdjustTimes
+          key={adjusting.openings}
+          sheet={adjusting}
+          event={adjusting.subject}
+          clock={clock}
+        />
+      )}
       <Sheet control={rating} title="Severity at its worst">
         {rating.subject && <RateRunning event={rating.subject} onDone={rating.close} />}
       </Sheet>
