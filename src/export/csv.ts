@@ -33,9 +33,14 @@ const DIALECT = {
 /** Excel reads a file as UTF-8 only if it begins with a byte order mark. */
 export const CSV_HEADER = Papa.BYTE_ORDER_MARK + Papa.unparse([[...COLUMNS]]) + NEWLINE;
 
-/** 2026-11-01T01:06:00-06:00. */
+const offsetTexts: Record<number, string> = {};
+
+/** 2026-11-01T01:06:00-06:00. Formatting each by pattern would be half the work of an export. */
 function localIso(at: Instant): string {
-  return dayjs(at).format("YYYY-MM-DDTHH:mm:ssZ");
+  const time = dayjs(at);
+  const offset = time.utcOffset();
+  const wallClock = new Date(at + offset * MINUTE).toISOString().slice(0, 19);
+  return wallClock + (offsetTexts[offset] ??= time.format("Z"));
 }
 
 function toRecord(entry: Entry, kindNames: Map<string, string>): CsvRecord {

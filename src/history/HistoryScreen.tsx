@@ -1,3 +1,5 @@
+import { useDeferredValue } from "react";
+
 import { EntryList, type LeadingCard } from "../components/entries/EntryList";
 import { ReadFailure } from "../components/feedback/ReadFailure";
 import { Canvas } from "../components/frames/Canvas";
@@ -33,6 +35,8 @@ export function HistoryScreen() {
   const selection = useAppSelector((state) => state.filters.history);
   const pages = useEntryPages(filterOf(selection, clock.today));
   const { summary, isError, refetch } = useSummary(selection, clock.today);
+  // The totals are drawn first, and the charts and rows in a task of their own.
+  const charted = useDeferredValue(summary);
   const failed = pages.failed || isError;
 
   function retry() {
@@ -44,7 +48,7 @@ export function HistoryScreen() {
     <Canvas>
       <RangeCapsule selection={selection} clock={clock} />
       <EntryList
-        items={summary ? [...cardsOf(summary, kinds), ...(pages.entries ?? [])] : []}
+        items={summary && charted ? [...cardsOf(charted, kinds), ...(pages.entries ?? [])] : []}
         topics={topics}
         clock={clock}
         topKey={JSON.stringify([selection, failed])}

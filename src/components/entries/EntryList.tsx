@@ -41,7 +41,9 @@ const dayOfItem = (item: Item | undefined) =>
 export function EntryList({ items, topics, clock, header, topKey, onEndReached }: Props) {
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [topKey]);
+  useEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop({ animated: false });
+  }, [topKey]);
 
   function renderItem({ item, index }: { item: Item; index: number }) {
     if (item.type === "card")
