@@ -46,6 +46,13 @@ test("a long journal mounts only what is in view, in the list and in the calenda
   await app.tap(/^Journal, /);
   await expect(app.heading("January 2027")).toBeInViewport();
   expect(await page.getByRole("heading", { level: 3 }).count()).toBeLessThan(6);
+  await app.heading("January 2027").hover();
+  for (const month of ["August 2026", "July 2026", "March 2026"]) {
+    await expect(async () => {
+      await page.mouse.wheel(0, -150);
+      await expect(app.heading(month)).toBeInViewport({ timeout: 150 });
+    }).toPass({ intervals: [0] });
+  }
   await app.answer("Go to a day", "First entry");
   await expect(app.rows()).toHaveAccessibleName(/#600$/);
 });

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { extent } from "d3-array";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { View } from "react-native";
 
 import { Button } from "../../components/base/Button";
@@ -19,6 +19,8 @@ import { monthOf, monthsBetween } from "./monthLayout";
 export function Months(choice: DayChoice) {
   const { chosen, today, onChoose } = choice;
   const list = useRef<FlashListRef<Day>>(null);
+  // Opened far down a long list, FlashList first draws the wrong months. So earlier ones come as needed.
+  const [monthsBefore, setMonthsBefore] = useState(3);
   const { firstWeekday } = useDevice().locale();
   const { data: oldest, isError, refetch } = useOldestEntryQuery();
   if (isError) {
@@ -33,7 +35,9 @@ export function Months(choice: DayChoice) {
   const firstDay = oldest ? dayOf(timeOf(oldest)) : today;
   const lastMonth = shiftDay(monthOf(today), -1);
   const [from, to] = extent([firstDay, lastMonth, chosen, today]);
-  const months = monthsBetween(from!, to!);
+  const allMonths = monthsBetween(from!, to!);
+  const skipped = allMonths.indexOf(monthOf(chosen)) - monthsBefore;
+  const months = skipped > 0 ? allMonths.slice(skipped) : allMonths;
   const index = months.indexOf(monthOf(chosen));
 
   return (
@@ -47,6 +51,8 @@ export function Months(choice: DayChoice) {
           // The first scroll goes by estimated heights, and falls short.
           onLoad={() => list.current?.scrollToIndex({ index })}
           drawDistance={100}
+          onStartReached={() => skipped > 0 && setMonthsBefore(monthsBefore + 24)}
+          onStartReachedThreshold={0.5}
           renderItem={({ item }) => (
             <MonthCard month={item} firstWeekday={firstWeekday} {...choice} />
           )}
