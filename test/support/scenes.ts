@@ -36,7 +36,11 @@ function scene(journal, ...steps) {
   return async (app) => {
     if (journal) await app.load(journal());
     if (journal?.().entries.length >= 20) await app.button("Not now").dispatchEvent("click");
-    for (const step of steps) await (typeof step === "function" ? step(app) : app.tap(step));
+    for (const step of steps) {
+      // Playwright scrolls about in search of a way past the shield.
+      await app.page.locator("#tap-shield").waitFor({ state: "detached" });
+      await (typeof step === "function" ? step(app) : app.tap(step));
+    }
   };
 }
 

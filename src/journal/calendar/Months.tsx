@@ -16,8 +16,9 @@ import { type DayChoice, MonthCard } from "./MonthCard";
 import { monthOf, monthsBetween } from "./monthLayout";
 
 /** Every month from the journal's first to this one. Only those in view are mounted and read. */
-export function Months(choice: DayChoice) {
-  const { chosen, today, onChoose } = choice;
+export function Months({ chosen: latestChoice, today, onChoose }: DayChoice) {
+  // As it was on opening, or a choice would redraw the sheet while it closes.
+  const [chosen] = useState(latestChoice);
   const list = useRef<FlashListRef<Day>>(null);
   // Opened far down a long list, FlashList first draws the wrong months. So earlier ones come as needed.
   const [monthsBefore, setMonthsBefore] = useState(3);
@@ -54,7 +55,13 @@ export function Months(choice: DayChoice) {
           onStartReached={() => skipped > 0 && setMonthsBefore(monthsBefore + 24)}
           onStartReachedThreshold={0.5}
           renderItem={({ item }) => (
-            <MonthCard month={item} firstWeekday={firstWeekday} {...choice} />
+            <MonthCard
+              month={item}
+              firstWeekday={firstWeekday}
+              chosen={chosen}
+              today={today}
+              onChoose={onChoose}
+            />
           )}
         />
       </View>
