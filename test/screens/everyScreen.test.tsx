@@ -14,7 +14,7 @@ test.each([
   ["/kinds", "A point in time"],
   ["/kinds/new", "Ask for severity"],
   ["/entry/new?mode=reading", "Sitting"],
-  ["/backup", /^41 entries/],
+  ["/backup", "This journal was restored from a file."],
   ["/about", "Version 1.0.0"],
   ["/erase", /your 41 entries/],
 ])("%s draws with the phone's own components", async (path, text) => {

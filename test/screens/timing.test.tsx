@@ -3,7 +3,7 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { buildJournal } from "../../dev/journalBuilder";
 import { AppText } from "../../src/components/base/AppText";
 import { HOUR, MINUTE, SECOND } from "../../src/constants/time";
-import { NOW, renderApp, show, tap, wait } from "../support/renderApp";
+import { NOW, press, renderApp, show, tap, wait } from "../support/renderApp";
 import { createTestDevice } from "../support/testDevice";
 
 test("an event is started, found running after a relaunch, and stopped", async () => {
@@ -28,7 +28,7 @@ test("an event is started, found running after a relaunch, and stopped", async (
 test("taps that land before the first is written start one event", async () => {
   const stored = await renderApp();
   const button = screen.getByRole("button", { name: "Start Migraine" });
-  for (let taps = 0; taps < 3; taps++) fireEvent.press(button);
+  for (let taps = 0; taps < 3; taps++) press(button);
   await wait(0);
   expect(await stored.entries()).toHaveLength(1);
 });

@@ -27,7 +27,10 @@ export async function renderApp(journal?) {
 
 export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
+export const press = (control) =>
+  fireEvent.press(control, { nativeEvent: { pageX: 100, pageY: 100 } });
+
 export async function tap(name, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }));
+  press(screen.getByRole(role, { name }));
   await wait(0);
 }
