@@ -1,5 +1,5 @@
 import { BottomSheetProvider } from "@swmansion/react-native-bottom-sheet";
-import { loadAsync, useFonts } from "expo-font";
+import { useFonts } from "expo-font";
 import type { PropsWithChildren } from "react";
 
 import glyphs from "../assets/nanoicons/icons.glyphmap.json";
@@ -13,9 +13,6 @@ const FONTS = {
   "GeistMono-Regular": require("@expo-google-fonts/geist-mono/400Regular/GeistMono_400Regular.ttf"),
   [glyphs.m.f]: require("../assets/nanoicons/icons.ttf"),
 };
-
-// Begun before any icon is drawn, or the icon set would go looking for its font elsewhere.
-void loadAsync(FONTS);
 
 export function PreviewPage({ children }: PropsWithChildren) {
   const [fontsLoaded] = useFonts(FONTS);

@@ -35,7 +35,7 @@ export function Toast({ message, actions }: Props) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  place: { position: "absolute", bottom: space.gutter },
+  place: { position: "absolute", bottom: space.xl },
   toast: {
     justifyContent: "flex-end",
     borderRadius: radius.card,
